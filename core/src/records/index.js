@@ -1,0 +1,4 @@
+export * from "./dataset.js";
+export * from "./defaults.js";
+export * from "./limits.js";
+export * from "./schemas.js";

@@ -1,0 +1,9 @@
+export const MAX_AMOUNT_KG = 100_000;
+export const MAX_COST_MINOR = 100_000_000_000;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_RECORD_COUNT = 50_000;
+export const MAX_REPEAT_MONTHS = 120;
+export const MAX_THRESHOLD_DAYS = 365;
+export const MIN_RECORD_YEAR = 1970;
+export const MAX_RECORD_YEAR = 2199;

@@ -1,0 +1,3 @@
+export * from "./money.js";
+export * from "./parseDecimal.js";
+export * from "./weight.js";
