@@ -1,0 +1,12 @@
+export function createFakeTokenStore(initialToken = null) {
+  let storedToken = initialToken;
+  return {
+    getToken: async () => storedToken,
+    async saveToken(token) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
