@@ -1,1 +1,1 @@
-export {};
+export { forecastDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";
