@@ -1,0 +1,2 @@
+export { createFakeApi } from "./fakeClient.js";
+export { createFakeServer } from "./fakeServer.js";

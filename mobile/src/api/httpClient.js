@@ -1,0 +1,34 @@
+import { create as createAxios, isAxiosError } from "axios";
+import { ApiError } from "./ApiError.js";
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+// The axios error is not kept as `cause`, because its config holds the session token.
+function convertToApiError({ response, message }) {
+  if (!response?.status) return new ApiError({ status: 0, code: "unreachable", message });
+  const retryAfterSeconds = Number(response.headers["retry-after"]);
+  return new ApiError({
+    status: response.status,
+    // A proxy's error page has no code.
+    code: response.data?.code ?? "serviceUnavailable",
+    message: response.data?.message,
+    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : null,
+  });
+}
+
+/** An axios instance whose requests resolve to the response body and reject with ApiError. */
+export function createHttpClient({ baseUrl, tokenStore, timeoutMs = REQUEST_TIMEOUT_MS }) {
+  const httpClient = createAxios({ baseURL: baseUrl, timeout: timeoutMs });
+
+  httpClient.interceptors.request.use(async (config) => {
+    const token = await tokenStore.getToken();
+    if (token) config.headers.Authorization = `Bearer ${token}`;
+    return config;
+  });
+  httpClient.interceptors.response.use(
+    (response) => (response.status === 204 ? undefined : response.data),
+    (error) => Promise.reject(isAxiosError(error) ? convertToApiError(error) : error),
+  );
+
+  return httpClient;
+}
