@@ -1,1 +1,2 @@
-export {};
+export { getAlertKind, planAlerts } from "./planAlerts.js";
+export { completeServiceReminder, getServiceReminderState } from "./serviceReminders.js";

@@ -1,0 +1,63 @@
+import { excludeDeleted } from "../records/index.js";
+
+/**
+ * @typedef {object} HopperEvent
+ * @property {"reading" | "refill" | "pauseStart" | "pauseEnd"} kind
+ * @property {object} record
+ * @property {number} timeMs
+ * @property {number} refillKg 0 unless the event is a refill.
+ * @property {number | null} levelKg The level observed right after the event, if any.
+ * @property {number} operatingMs `timeMs` on a clock that stops during pauses.
+ * @property {number} forgottenPauseCount Pauses ended by a record, up to and including this event.
+ * @property {number | null} rateKgPerDay The burn rate known right after the event.
+ *
+ * `buildTimeline` assigns the last three properties.
+ */
+
+const KIND_ORDER = ["reading", "refill", "pauseStart", "pauseEnd"];
+
+function createEvent(kind, record, timestamp, refillKg = 0, levelKg = null) {
+  return {
+    kind,
+    record,
+    timeMs: Date.parse(timestamp),
+    refillKg,
+    levelKg,
+    operatingMs: 0,
+    forgottenPauseCount: 0,
+    rateKgPerDay: null,
+  };
+}
+
+function compareSimultaneousEvents(event, otherEvent) {
+  const kindDifference = KIND_ORDER.indexOf(event.kind) - KIND_ORDER.indexOf(otherEvent.kind);
+  // A pause end sorts last, so the record that ended the pause still finds it active.
+  if (event.kind === "pauseEnd" || otherEvent.kind === "pauseEnd") return kindDifference;
+  const { createdAt, id } = event.record;
+  const { createdAt: otherCreatedAt, id: otherId } = otherEvent.record;
+  if (createdAt !== otherCreatedAt) return createdAt < otherCreatedAt ? -1 : 1;
+  return kindDifference || (id < otherId ? -1 : 1);
+}
+
+function compareEvents(event, otherEvent) {
+  if (event.timeMs === otherEvent.timeMs) return compareSimultaneousEvents(event, otherEvent);
+  return event.timeMs < otherEvent.timeMs ? -1 : 1;
+}
+
+/** @returns {HopperEvent[]} The events up to and including `untilMs`, oldest first. */
+export function listEvents({ readings, refills, boilerPauses }, untilMs) {
+  const events = [];
+  for (const reading of excludeDeleted(readings)) {
+    events.push(createEvent("reading", reading, reading.at, 0, reading.level));
+  }
+  for (const refill of excludeDeleted(refills)) {
+    events.push(createEvent("refill", refill, refill.at, refill.amount, refill.levelAfterKg));
+  }
+  for (const pause of excludeDeleted(boilerPauses)) {
+    // Another device with a slow clock can end a pause before its start.
+    if (pause.endedAt && pause.endedAt <= pause.startedAt) continue;
+    events.push(createEvent("pauseStart", pause, pause.startedAt));
+    if (pause.endedAt) events.push(createEvent("pauseEnd", pause, pause.endedAt));
+  }
+  return events.filter((event) => event.timeMs <= untilMs).sort(compareEvents);
+}

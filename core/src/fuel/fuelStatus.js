@@ -1,0 +1,122 @@
+import { MS_PER_DAY } from "../dates/index.js";
+import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
+import { computeStorageKg, findLastStorageEventMs } from "./storage.js";
+import { buildCurrentTimeline, projectBurnedKg, projectLevelKg } from "./timeline.js";
+
+/**
+ * @typedef {"ok" | "soon" | "now"} AlertState
+ *
+ * @typedef {object} FuelStatus
+ * @property {number | null} hopperLevelKg Null without a reading.
+ * @property {number | null} hopperPercent 0 to 100, unrounded.
+ * @property {number} storageKg
+ * @property {number} totalKg Storage plus the hopper level, if that is known.
+ * @property {number | null} burnRateKgPerDay Null while collecting data. It holds during a pause.
+ * @property {"readings" | "refills" | null} burnRateSource
+ * @property {number | null} hopperDaysLeft Null when the burn rate is null or 0.
+ * @property {number | null} totalDaysLeft Null when the burn rate is null or 0.
+ * @property {AlertState} hopperAlert
+ * @property {AlertState} inventoryAlert
+ * @property {"burnRate" | "forecast" | null} inventoryAlertSource Null when the alert is "ok".
+ * @property {number | null} inventoryAlertDaysLeft The days left that raised the order alert, from
+ *   either source. Unlike `totalDaysLeft`, it keeps falling once the hopper is projected empty.
+ * @property {number | null} forecastDaysLeft Null without a forecast.
+ * @property {Date | null} lastReadingAt A refill to the top counts as a reading.
+ * @property {boolean} isPaused
+ * @property {boolean} isLevelStale The latest reading is 7 or more days old, and no pause is active.
+ * @property {boolean} isRefillMissing The latest reading is higher than the refills explain.
+ */
+
+export const STALE_LEVEL_DAYS = 7;
+const DAYS_LEFT_TOLERANCE = 0.05;
+
+function computeDaysLeft(amountKg, rateKgPerDay) {
+  return rateKgPerDay ? Math.floor(amountKg / rateKgPerDay + DAYS_LEFT_TOLERANCE) : null;
+}
+
+function getHopperAlert({ hopperCapacity, hopperNowPct, hopperSoonDays }, levelKg, daysLeft) {
+  if (levelKg === null) return "ok";
+  if (levelKg <= (hopperCapacity * hopperNowPct) / 100 + AMOUNT_TOLERANCE_KG) return "now";
+  return daysLeft !== null && daysLeft <= hopperSoonDays ? "soon" : "ok";
+}
+
+function getOrderAlert({ orderNowDays, orderSoonDays }, daysLeftBySource, isPaused) {
+  const { burnRate, forecast } = daysLeftBySource;
+  const mainSource = forecast !== null && (burnRate === null || isPaused) ? "forecast" : "burnRate";
+  const rules = [
+    { state: "now", source: mainSource, maxDays: orderNowDays },
+    { state: "soon", source: mainSource, maxDays: orderSoonDays },
+    { state: "soon", source: "forecast", maxDays: orderSoonDays },
+  ];
+  for (const { state, source, maxDays } of rules) {
+    const daysLeft = daysLeftBySource[source];
+    if (daysLeft !== null && daysLeft <= maxDays) return { state, source, daysLeft };
+  }
+  return { state: "ok", source: null, daysLeft: null };
+}
+
+/** Does all the work that depends on the record count, so that each evaluation is O(1). */
+export function createFuelProjection(dataset, now) {
+  const timeline = buildCurrentTimeline(dataset, now);
+  const storageKg = computeStorageKg(dataset);
+  const lastStorageEventMs = Math.min(findLastStorageEventMs(dataset), now.getTime());
+  const lastEventMs = Math.max(timeline.events.at(-1)?.timeMs ?? 0, lastStorageEventMs);
+  const lastEventTotalKg = storageKg + (projectLevelKg(timeline, lastEventMs) ?? 0);
+  const { settings } = dataset;
+  return { settings, timeline, storageKg, lastEventMs, lastEventTotalKg };
+}
+
+/** Returns the total at `date` for an owner who keeps refilling, so an empty hopper is no limit. */
+export function projectInventoryKg({ timeline, lastEventMs, lastEventTotalKg }, date) {
+  return Math.max(0, lastEventTotalKg - projectBurnedKg(timeline, lastEventMs, date.getTime()));
+}
+
+/** Returns the days of fuel left at `date` according to each source of order alerts. */
+export function projectInventoryDays(projection, date) {
+  const { timeline } = projection;
+  return {
+    burnRate: computeDaysLeft(projectInventoryKg(projection, date), timeline.burnLog.rateKgPerDay),
+    forecast: null,
+  };
+}
+
+/** @returns {FuelStatus} The status at `date` if nothing more is logged. */
+export function projectFuelStatus(projection, date) {
+  const { settings, timeline, storageKg } = projection;
+  const { rateKgPerDay, rateSource, lastReading, readingSpans } = timeline.burnLog;
+  const isPaused = timeline.pauseLog.activePauses.length > 0;
+  const hopperLevelKg = projectLevelKg(timeline, date.getTime());
+  const hopperDaysLeft = computeDaysLeft(hopperLevelKg, rateKgPerDay);
+  const totalKg = storageKg + (hopperLevelKg ?? 0);
+  const daysLeftBySource = projectInventoryDays(projection, date);
+  const orderAlert = getOrderAlert(settings, daysLeftBySource, isPaused);
+  const readingAgeDays = lastReading ? (date.getTime() - lastReading.timeMs) / MS_PER_DAY : 0;
+  return {
+    hopperLevelKg,
+    hopperPercent: hopperLevelKg === null ? null : (hopperLevelKg / settings.hopperCapacity) * 100,
+    storageKg,
+    totalKg,
+    burnRateKgPerDay: rateKgPerDay,
+    burnRateSource: rateSource,
+    hopperDaysLeft,
+    totalDaysLeft: computeDaysLeft(totalKg, rateKgPerDay),
+    hopperAlert: isPaused ? "ok" : getHopperAlert(settings, hopperLevelKg, hopperDaysLeft),
+    inventoryAlert: orderAlert.state,
+    inventoryAlertSource: orderAlert.source,
+    inventoryAlertDaysLeft: orderAlert.daysLeft,
+    forecastDaysLeft: daysLeftBySource.forecast,
+    lastReadingAt: lastReading && new Date(lastReading.timeMs),
+    isPaused,
+    isLevelStale: !isPaused && readingAgeDays >= STALE_LEVEL_DAYS,
+    isRefillMissing: readingSpans.at(-1)?.isRefillMissing ?? false,
+  };
+}
+
+/**
+ * @param {object} dataset Its `settings` must not be null.
+ * @param {Date} now
+ * @returns {FuelStatus}
+ */
+export function computeFuelStatus(dataset, now) {
+  return projectFuelStatus(createFuelProjection(dataset, now), now);
+}

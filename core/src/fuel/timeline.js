@@ -1,0 +1,113 @@
+import { MS_PER_DAY } from "../dates/index.js";
+import { addReading, addRefill, createBurnLog } from "./burnLog.js";
+import { listEvents } from "./events.js";
+import {
+  createPauseLog,
+  endForgottenPauses,
+  endPause,
+  startPause,
+  toOperatingMs,
+} from "./pauseLog.js";
+
+/**
+ * @typedef {object} Timeline The state after one pass over the sorted events.
+ * @property {number} capacityKg
+ * @property {import("./events.js").HopperEvent[]} events
+ * @property {import("./events.js").HopperEvent | null} lastFuelEvent The latest reading or refill.
+ * @property {number | null} levelKg The level right after `lastFuelEvent`; null without a reading.
+ * @property {import("./pauseLog.js").PauseLog} pauseLog
+ * @property {import("./burnLog.js").BurnLog} burnLog
+ */
+
+// A record can be slightly newer than `now`: screens refresh `now` once a minute, and the clocks
+// of a household's devices differ.
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+// A reading that only confirms the displayed level, which is rounded, is not a lower one.
+const LEVEL_ROUNDING_KG = 0.5;
+
+/** Returns the fuel burned between two instants at the timeline's latest burn rate. */
+export function projectBurnedKg({ pauseLog, burnLog }, startMs, endMs) {
+  const operatingMs = toOperatingMs(pauseLog, endMs) - toOperatingMs(pauseLog, startMs);
+  return (burnLog.rateKgPerDay ?? 0) * (Math.max(0, operatingMs) / MS_PER_DAY);
+}
+
+/** Returns the level at `timeMs` if nothing more is logged, or null without a reading. */
+export function projectLevelKg(timeline, timeMs) {
+  if (timeline.levelKg === null) return null;
+  const burnedKg = projectBurnedKg(timeline, timeline.lastFuelEvent.timeMs, timeMs);
+  return Math.min(timeline.capacityKg, Math.max(0, timeline.levelKg - burnedKg));
+}
+
+function isPauseEndingEvent(timeline, { kind, timeMs, levelKg }) {
+  if (timeline.pauseLog.activePauses.length === 0) return false;
+  if (kind === "refill") return true;
+  return levelKg < (projectLevelKg(timeline, timeMs) ?? 0) - LEVEL_ROUNDING_KG;
+}
+
+function computeLevelAfterKg(timeline, event) {
+  if (event.levelKg !== null) return event.levelKg;
+  if (timeline.levelKg === null) return null;
+  return Math.min(timeline.capacityKg, projectLevelKg(timeline, event.timeMs) + event.refillKg);
+}
+
+function applyFuelEvent(timeline, event) {
+  const { pauseLog, burnLog } = timeline;
+  if (isPauseEndingEvent(timeline, event)) endForgottenPauses(pauseLog, event);
+  event.operatingMs = toOperatingMs(pauseLog, event.timeMs);
+  event.forgottenPauseCount = pauseLog.forgottenCount;
+
+  timeline.levelKg = computeLevelAfterKg(timeline, event);
+  timeline.lastFuelEvent = event;
+
+  if (event.kind === "refill") addRefill(burnLog, event);
+  if (event.levelKg !== null) addReading(burnLog, event);
+  event.rateKgPerDay = burnLog.rateKgPerDay;
+}
+
+/** @returns {Timeline} */
+function buildTimeline(dataset, untilMs) {
+  const capacityKg = dataset.settings.hopperCapacity;
+  const events = listEvents(dataset, untilMs);
+  const pauseLog = createPauseLog();
+  const burnLog = createBurnLog(capacityKg, pauseLog);
+  const timeline = { capacityKg, events, lastFuelEvent: null, levelKg: null, pauseLog, burnLog };
+  for (const event of events) {
+    if (event.kind === "pauseStart") startPause(pauseLog, event.record, event.timeMs);
+    else if (event.kind === "pauseEnd") endPause(pauseLog, event.record, event.timeMs);
+    else applyFuelEvent(timeline, event);
+  }
+  return timeline;
+}
+
+/** @returns {Timeline} */
+export function buildCurrentTimeline(dataset, now) {
+  return buildTimeline(dataset, now.getTime() + MAX_CLOCK_SKEW_MS);
+}
+
+/**
+ * @param {object} dataset
+ * @param {Date} date
+ * @returns {number | null} The level in kg from the records up to and including `date`, or null if
+ *   none of them is a reading.
+ */
+export function computeHopperLevelAt(dataset, date) {
+  return projectLevelKg(buildTimeline(dataset, date.getTime()), date.getTime());
+}
+
+/** Returns the BoilerPause record in effect at `now`, or null. */
+export function findActivePause(dataset, now) {
+  return buildCurrentTimeline(dataset, now).pauseLog.activePauses[0] ?? null;
+}
+
+/**
+ * @param {object} dataset
+ * @param {{ type: "refill" | "reading", at: string, level?: number }} draft
+ * @returns {object | null} The open BoilerPause record that saving `draft` ends. Close it with
+ *   `endedAt` equal to `draft.at`, which marks it as forgotten.
+ */
+export function findPauseEndedBy(dataset, draft) {
+  const event = { kind: draft.type, timeMs: new Date(draft.at).getTime(), levelKg: draft.level };
+  const timeline = buildTimeline(dataset, event.timeMs);
+  if (!isPauseEndingEvent(timeline, event)) return null;
+  return timeline.pauseLog.activePauses.find((pause) => !pause.endedAt) ?? null;
+}
