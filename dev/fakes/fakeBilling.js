@@ -3,7 +3,11 @@ import { createFakeReceipt } from "./fakeReceipt.js";
 const DEFAULT_OFFER = { displayPrice: "€9.99", periodUnit: "year", periodCount: 1 };
 
 /** Stands in for the app store. `purchase` is what the store account already holds. */
-export function createFakeBilling({ offer = DEFAULT_OFFER, purchase = null } = {}) {
+export function createFakeBilling({
+  offer = DEFAULT_OFFER,
+  purchase = null,
+  onPurchaseChange,
+} = {}) {
   const state = { offer, purchase, nextOutcome: "purchased", isAvailable: true, delayMs: 0 };
   const calls = [];
 
@@ -13,8 +17,13 @@ export function createFakeBilling({ offer = DEFAULT_OFFER, purchase = null } = {
     if (!state.isAvailable) throw new Error("The fake store is unavailable");
   }
 
+  function setPurchase(nextPurchase) {
+    state.purchase = nextPurchase;
+    onPurchaseChange?.(nextPurchase);
+  }
+
   function grantPurchase({ userId, purchaseId = `purchase-${userId}` }) {
-    state.purchase = { store: "appStore", receipt: createFakeReceipt({ userId, purchaseId }) };
+    setPurchase({ store: "appStore", receipt: createFakeReceipt({ userId, purchaseId }) });
     return state.purchase;
   }
 
@@ -40,9 +49,7 @@ export function createFakeBilling({ offer = DEFAULT_OFFER, purchase = null } = {
     calls,
     /** Adds a purchase made earlier, on another phone or after a pending payment. */
     grantPurchase,
-    revokePurchase() {
-      state.purchase = null;
-    },
+    revokePurchase: () => setPurchase(null),
     /** `outcome` is "cancelled", "failed" or "pending", and applies to one `purchasePro` call. */
     setNextOutcome(outcome) {
       state.nextOutcome = outcome;
