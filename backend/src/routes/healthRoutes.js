@@ -1,0 +1,4 @@
+import { Router } from "express";
+import { getHealth } from "../controllers/healthController.js";
+
+export const healthRoutes = Router().get("/", getHealth);
