@@ -12,7 +12,7 @@ const FIRST_GENERATION = 1;
 const REPLACEMENT_BATCH_SIZE = 2000;
 
 /**
- * Reads and writes `{ entries, preferences, householdLink }`, where an entry is
+ * Reads and writes `{ entries, preferences, householdLink, purchaseIntent }`, where an entry is
  * `{ record, pending }`. Calls must not overlap.
  */
 export function createPersistence(keyValueStorage) {

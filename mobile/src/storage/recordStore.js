@@ -23,6 +23,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
     ...recordIndex.getDerivedState(),
     preferences: DEFAULT_PREFERENCES,
     householdLink: null,
+    purchaseIntent: null,
     load: () => enqueueTask(loadData),
     saveRecords,
     replaceRecords,
@@ -32,7 +33,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
     runTransaction,
   }));
 
-  function publishData({ entries, unreadableIds, preferences, householdLink }) {
+  function publishData({ entries, unreadableIds, preferences, householdLink, purchaseIntent }) {
     recordIndex = createRecordIndex(entries, unreadableIds);
     store.setState({
       status: "ready",
@@ -40,6 +41,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
       ...recordIndex.getDerivedState(),
       preferences: { ...DEFAULT_PREFERENCES, ...preferences },
       householdLink,
+      purchaseIntent,
     });
   }
 
@@ -94,6 +96,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
         entries: records.map((record) => ({ record, pending: householdLink === null })),
         preferences: { ...store.getState().preferences, ...preferences },
         householdLink,
+        purchaseIntent: store.getState().purchaseIntent,
       };
       await persistence.replaceData(data);
       publishData(data);
@@ -114,7 +117,8 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
 
   /**
    * Sync's read-modify-write. `computeChanges({ entriesById, householdLink })` returns
-   * `{ entries?, householdLink? }`, or null to write nothing. No save can run in between.
+   * `{ entries?, householdLink?, purchaseIntent? }`, or null to write nothing. No save can run in
+   * between.
    */
   function runTransaction(computeChanges) {
     return enqueueTask(async () => {

@@ -19,15 +19,12 @@ export function serializePointer(generation) {
 }
 
 /** Returns the `[key, value]` pairs of the parts that are present. */
-export function serializeData(generation, { entries = [], preferences, householdLink }) {
+export function serializeData(generation, { entries = [], ...valuesByName }) {
   const namedValues = [
     ...entries.map((entry) => [`record:${entry.record.id}`, entry]),
-    ["preferences", preferences],
-    ["householdLink", householdLink],
+    ...Object.entries(valuesByName),
   ];
-  return namedValues
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [getDataKey(generation, name), JSON.stringify(value)]);
+  return namedValues.map(([name, value]) => [getDataKey(generation, name), JSON.stringify(value)]);
 }
 
 function parseJsonOrNull(text) {
@@ -84,5 +81,6 @@ export function parseData(valuesByKey, generation) {
     unreadableIds,
     preferences: parseValue("preferences"),
     householdLink: Array.isArray(householdLink?.members) ? householdLink : null,
+    purchaseIntent: parseValue("purchaseIntent"),
   };
 }

@@ -1,0 +1,45 @@
+import { isNewerVersion } from "@hopperwise/core";
+
+/** Returns the entries to store so that every record is uploaded. */
+export function markAllPending(entriesById) {
+  const entries = [...entriesById.values()];
+  return entries.filter((entry) => !entry.pending).map(({ record }) => ({ record, pending: true }));
+}
+
+function buildPushedEntry(record, rejection) {
+  if (!rejection) return { record, pending: false };
+  if (rejection.code !== "ownerOnly")
+    return { record, pending: false, rejectionCode: rejection.code };
+  if (rejection.record) return { record: rejection.record, pending: false };
+  // The household has no such record, and a member could neither edit nor delete it.
+  return { record: { ...record, deleted: true }, pending: false, rejectionCode: rejection.code };
+}
+
+function shouldAdoptPulledRecord(pulledRecord, entry) {
+  if (!entry || isNewerVersion(pulledRecord, entry.record)) return true;
+  // After a database restore, the owner uploads the version that a member could not.
+  return entry.rejectionCode !== undefined && pulledRecord.changeId === entry.record.changeId;
+}
+
+/** Returns the entries that change when `response` answers a push of `sentRecords`. */
+export function mergeSyncResponse({ entriesById, sentRecords, response }) {
+  const changedEntriesById = new Map();
+  const rejectionsById = new Map(
+    response.rejectedChanges.map((rejection) => [rejection.id, rejection]),
+  );
+
+  for (const { id, changeId } of sentRecords) {
+    const { record } = entriesById.get(id);
+    // An edit made during the push has another changeId, and stays pending.
+    if (record.changeId !== changeId) continue;
+    changedEntriesById.set(id, buildPushedEntry(record, rejectionsById.get(id)));
+  }
+
+  for (const record of response.changes) {
+    const entry = changedEntriesById.get(record.id) ?? entriesById.get(record.id);
+    if (shouldAdoptPulledRecord(record, entry)) {
+      changedEntriesById.set(record.id, { record, pending: false });
+    }
+  }
+  return [...changedEntriesById.values()];
+}
