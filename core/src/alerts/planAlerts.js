@@ -1,11 +1,10 @@
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../dates/index.js";
 import {
   createFuelProjection,
-  projectFuelStatus,
   projectInventoryDays,
   projectInventoryKg,
-  STALE_LEVEL_DAYS,
-} from "../fuel/fuelStatus.js";
+} from "../fuel/fuelProjection.js";
+import { projectFuelStatus, STALE_LEVEL_DAYS } from "../fuel/fuelStatus.js";
 import { excludeDeleted } from "../records/index.js";
 import { getServiceReminderState, SERVICE_NOTICE_DAYS } from "./serviceReminders.js";
 

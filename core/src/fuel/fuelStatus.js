@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from "../dates/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
-import { computeStorageKg, findLastStorageEventMs } from "./storage.js";
-import { buildCurrentTimeline, projectBurnedKg, projectLevelKg } from "./timeline.js";
+import { computeDaysLeft, createFuelProjection, projectInventoryDays } from "./fuelProjection.js";
+import { projectLevelKg } from "./timeline.js";
 
 /**
  * @typedef {"ok" | "soon" | "now"} AlertState
@@ -28,11 +28,6 @@ import { buildCurrentTimeline, projectBurnedKg, projectLevelKg } from "./timelin
  */
 
 export const STALE_LEVEL_DAYS = 7;
-const DAYS_LEFT_TOLERANCE = 0.05;
-
-function computeDaysLeft(amountKg, rateKgPerDay) {
-  return rateKgPerDay ? Math.floor(amountKg / rateKgPerDay + DAYS_LEFT_TOLERANCE) : null;
-}
 
 function getHopperAlert({ hopperCapacity, hopperNowPct, hopperSoonDays }, levelKg, daysLeft) {
   if (levelKg === null) return "ok";
@@ -53,31 +48,6 @@ function getOrderAlert({ orderNowDays, orderSoonDays }, daysLeftBySource, isPaus
     if (daysLeft !== null && daysLeft <= maxDays) return { state, source, daysLeft };
   }
   return { state: "ok", source: null, daysLeft: null };
-}
-
-/** Does all the work that depends on the record count, so that each evaluation is O(1). */
-export function createFuelProjection(dataset, now) {
-  const timeline = buildCurrentTimeline(dataset, now);
-  const storageKg = computeStorageKg(dataset);
-  const lastStorageEventMs = Math.min(findLastStorageEventMs(dataset), now.getTime());
-  const lastEventMs = Math.max(timeline.events.at(-1)?.timeMs ?? 0, lastStorageEventMs);
-  const lastEventTotalKg = storageKg + (projectLevelKg(timeline, lastEventMs) ?? 0);
-  const { settings } = dataset;
-  return { settings, timeline, storageKg, lastEventMs, lastEventTotalKg };
-}
-
-/** Returns the total at `date` for an owner who keeps refilling, so an empty hopper is no limit. */
-export function projectInventoryKg({ timeline, lastEventMs, lastEventTotalKg }, date) {
-  return Math.max(0, lastEventTotalKg - projectBurnedKg(timeline, lastEventMs, date.getTime()));
-}
-
-/** Returns the days of fuel left at `date` according to each source of order alerts. */
-export function projectInventoryDays(projection, date) {
-  const { timeline } = projection;
-  return {
-    burnRate: computeDaysLeft(projectInventoryKg(projection, date), timeline.burnLog.rateKgPerDay),
-    forecast: null,
-  };
 }
 
 /** @returns {FuelStatus} The status at `date` if nothing more is logged. */
