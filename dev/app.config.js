@@ -1,0 +1,5 @@
+export default {
+  name: "Hopperwise",
+  slug: "hopperwise-dev",
+  userInterfaceStyle: "automatic",
+};
