@@ -1,6 +1,6 @@
-import { listTypicalDemands } from "./annualCurve.js";
+import { DAYS_PER_YEAR, listTypicalDemands } from "./annualCurve.js";
+import { learnHomeRates } from "./homeRates.js";
 import {
-  computeMeanRate,
   DAYS_PER_WEEK,
   excludeIdleWeeks,
   groupRecordedWeeks,
@@ -10,56 +10,23 @@ import {
 
 export const MIN_RECORDED_DAYS = 21;
 
-/** A recorded week informs the home's pattern this many weeks before and after its time of year. */
-const SMOOTHING_RADIUS_WEEKS = 4;
-/** The typical curve weighs as much as this many recorded days at the same time of year. */
-const TYPICAL_CURVE_WEIGHT_DAYS = 14;
-const ANNUAL_RATE_HALF_LIFE_WEEKS = 9;
 const RECENT_WEEK_COUNT = 2;
 const DEVIATION_HALF_LIFE_DAYS = 21;
+const DAILY_DEVIATION_DECAY = 0.5 ** (1 / DEVIATION_HALF_LIFE_DAYS);
 
-/** Running out costs more than ordering early, so the projection assumes this much more fuel. */
-export const SAFETY_MARGIN = 0.15;
-const RANGE_FACTOR = 1.35;
+// Running out costs more than ordering early, and uncertainty grows with distance. The margin
+// therefore rises from 0 today to MAX_SAFETY_MARGIN after SAFETY_MARGIN_RAMP_DAYS.
+const MAX_SAFETY_MARGIN = 0.2;
+const SAFETY_MARGIN_RAMP_DAYS = 90;
+const SAFETY_FACTORS = Array.from(
+  { length: DAYS_PER_YEAR },
+  (_, dayIndex) => 1 + MAX_SAFETY_MARGIN * Math.min(1, dayIndex / SAFETY_MARGIN_RAMP_DAYS),
+);
 
-/** Returns, for each weekIndex, the home's consumption as a multiple of the typical curve. */
-function learnHomeFactors(weeks) {
-  const meanRate = computeMeanRate(weeks);
-  const totals = Array.from({ length: WEEKS_PER_YEAR }, () => ({
-    dayCount: 0,
-    amountKg: 0,
-    typicalKg: 0,
-  }));
-  for (let offset = -SMOOTHING_RADIUS_WEEKS; offset <= SMOOTHING_RADIUS_WEEKS; offset += 1) {
-    const weight = 1 - Math.abs(offset) / (SMOOTHING_RADIUS_WEEKS + 1);
-    for (const week of weeks) {
-      const total = totals[(week.weekIndex + offset + WEEKS_PER_YEAR) % WEEKS_PER_YEAR];
-      total.dayCount += weight * week.dayCount;
-      total.amountKg += weight * week.amountKg;
-      total.typicalKg += weight * week.demand * meanRate;
-    }
-  }
-  return totals.map(({ dayCount, amountKg, typicalKg }) => {
-    if (typicalKg === 0) return 1;
-    const confidence = dayCount / (dayCount + TYPICAL_CURVE_WEIGHT_DAYS);
-    return 1 + confidence * (amountKg / typicalKg - 1);
-  });
-}
+/** Measured consumption is within this factor of the model in about four cases of five. */
+export const RANGE_FACTOR = 1.35;
 
-/** Returns the annual mean in kg per day. Recent weeks and cold weeks weigh the most. */
-function estimateAnnualRate(weeks, homeFactors) {
-  let amountKg = 0;
-  let demand = 0;
-  for (const week of weeks) {
-    const recency = 0.5 ** (week.ageWeeks / ANNUAL_RATE_HALF_LIFE_WEEKS);
-    const weight = (recency * week.demand) / week.dayCount;
-    amountKg += weight * week.amountKg;
-    demand += weight * week.demand * homeFactors[week.weekIndex];
-  }
-  return amountKg / demand;
-}
-
-/** Returns the kg per day burned above the model in the recent weeks. Unrecorded days count as 0. */
+/** Returns the kg per day burned above `homeRates` lately. An unrecorded day deviates by 0. */
 function computeRecentDeviation(weeks, homeRates) {
   const recentWeeks = weeks.filter((week) => week.ageWeeks < RECENT_WEEK_COUNT);
   const deviationKg = sumWeeks(
@@ -69,9 +36,30 @@ function computeRecentDeviation(weeks, homeRates) {
   return deviationKg / (RECENT_WEEK_COUNT * DAYS_PER_WEEK);
 }
 
+function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg) {
+  const modelTotalsKg = [];
+  const expectedTotalsKg = [];
+  let modelTotalKg = 0;
+  let expectedTotalKg = 0;
+  let deviationKg = recentDeviationKg;
+  for (let dayIndex = 0; dayIndex < DAYS_PER_YEAR; dayIndex += 1) {
+    const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK) % WEEKS_PER_YEAR;
+    const amountKg = Math.max(0, typicalDemands[dayIndex] * homeRates[weekIndex] + deviationKg);
+    modelTotalKg += amountKg;
+    expectedTotalKg += amountKg * SAFETY_FACTORS[dayIndex];
+    modelTotalsKg[dayIndex] = modelTotalKg;
+    expectedTotalsKg[dayIndex] = expectedTotalKg;
+    deviationKg *= DAILY_DEVIATION_DECAY;
+  }
+  return { modelTotalsKg, expectedTotalsKg };
+}
+
 /**
- * Returns `{ dailyAmountsKg, lowFactor, highFactor }` for the 365 days from `today`, or null with
- * fewer than MIN_RECORDED_DAYS. The factors scale the amounts to the ends of the likely range.
+ * Projects the cumulative consumption at the end of each of the 365 days from `today`.
+ * Returns null with fewer than MIN_RECORDED_DAYS, otherwise:
+ * - modelTotalsKg: without the safety margin; the centre of the range
+ * - expectedTotalsKg: with the safety margin
+ * - weeks: the recorded weeks that the model was fitted to
  */
 export function projectConsumption({ dailyConsumption, today, seasonStartMonth }) {
   const typicalDemands = listTypicalDemands(today, seasonStartMonth);
@@ -79,19 +67,7 @@ export function projectConsumption({ dailyConsumption, today, seasonStartMonth }
   if (sumWeeks(recordedWeeks, (week) => week.dayCount) < MIN_RECORDED_DAYS) return null;
 
   const weeks = excludeIdleWeeks(recordedWeeks);
-  const homeFactors = learnHomeFactors(weeks);
-  const annualRate = estimateAnnualRate(weeks, homeFactors);
-  const homeRates = homeFactors.map((factor) => factor * annualRate);
-  const deviationKg = computeRecentDeviation(weeks, homeRates);
-
-  const dailyAmountsKg = typicalDemands.map((demand, dayIndex) => {
-    const usualKg = demand * homeRates[Math.floor(dayIndex / DAYS_PER_WEEK) % WEEKS_PER_YEAR];
-    const decay = 0.5 ** (dayIndex / DEVIATION_HALF_LIFE_DAYS);
-    return (1 + SAFETY_MARGIN) * Math.max(0, usualKg + decay * deviationKg);
-  });
-  return {
-    dailyAmountsKg,
-    lowFactor: 1 / RANGE_FACTOR / (1 + SAFETY_MARGIN),
-    highFactor: RANGE_FACTOR / (1 + SAFETY_MARGIN),
-  };
+  const homeRates = learnHomeRates(weeks);
+  const recentDeviationKg = computeRecentDeviation(weeks, homeRates);
+  return { weeks, ...accumulateConsumption(typicalDemands, homeRates, recentDeviationKg) };
 }

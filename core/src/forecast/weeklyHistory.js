@@ -4,7 +4,7 @@ import { DAYS_PER_YEAR } from "./annualCurve.js";
 export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_YEAR = 52;
 
-const MAX_HISTORY_DAYS = 3 * WEEKS_PER_YEAR * DAYS_PER_WEEK;
+const MAX_HISTORY_WEEKS = 3 * WEEKS_PER_YEAR;
 /** A cold week below this share of its expected consumption is a logging gap or an absence. */
 const IDLE_WEEK_SHARE = 0.25;
 
@@ -12,13 +12,24 @@ export function sumWeeks(weeks, getValue) {
   return weeks.reduce((total, week) => total + getValue(week), 0);
 }
 
-/** Returns the fuel burned per unit of typical demand, which estimates the annual mean rate. */
-export function computeMeanRate(weeks) {
-  return sumWeeks(weeks, (week) => week.amountKg) / sumWeeks(weeks, (week) => week.demand);
-}
-
 /** True in the half of the year whose typical demand is above the annual mean. */
 export const isColdWeek = (week) => week.demand > week.dayCount;
+
+function summarizeWeek(ageWeeks, { dailyConsumption, yesterdayIndex, typicalDemands }) {
+  let dayCount = 0;
+  let amountKg = 0;
+  let demand = 0;
+  const startAgeDays = ageWeeks * DAYS_PER_WEEK;
+  for (let ageDays = startAgeDays; ageDays < startAgeDays + DAYS_PER_WEEK; ageDays += 1) {
+    const day = dailyConsumption[yesterdayIndex - ageDays];
+    if (!day || day.isEstimated) continue;
+    dayCount += 1;
+    amountKg += day.amountKg;
+    demand += typicalDemands[DAYS_PER_YEAR - 1 - (ageDays % DAYS_PER_YEAR)];
+  }
+  const weekIndex = WEEKS_PER_YEAR - 1 - (ageWeeks % WEEKS_PER_YEAR);
+  return { ageWeeks, weekIndex, dayCount, amountKg, demand };
+}
 
 /**
  * Sums the recorded days before `today` into `{ ageWeeks, weekIndex, dayCount, amountKg, demand }`.
@@ -28,30 +39,19 @@ export const isColdWeek = (week) => week.demand > week.dayCount;
 export function groupRecordedWeeks(dailyConsumption, today, typicalDemands) {
   if (dailyConsumption.length === 0) return [];
   const lastIndex = dailyConsumption.length - 1;
-  const yesterdayIndex = lastIndex + countCalendarDays(dailyConsumption[lastIndex].date, today) - 1;
-  const startIndex = Math.max(0, yesterdayIndex - MAX_HISTORY_DAYS + 1);
-  const endIndex = Math.min(lastIndex, yesterdayIndex);
-
+  const todayIndex = lastIndex + countCalendarDays(dailyConsumption[lastIndex].date, today);
+  const history = { dailyConsumption, yesterdayIndex: todayIndex - 1, typicalDemands };
+  const weekCount = Math.min(MAX_HISTORY_WEEKS, Math.ceil(todayIndex / DAYS_PER_WEEK));
   const weeks = [];
-  let week = null;
-  for (let index = startIndex; index <= endIndex; index += 1) {
-    const { amountKg, isEstimated } = dailyConsumption[index];
-    if (isEstimated) continue;
-    const ageDays = yesterdayIndex - index;
-    const ageWeeks = Math.floor(ageDays / DAYS_PER_WEEK);
-    if (week?.ageWeeks !== ageWeeks) {
-      const weekIndex = WEEKS_PER_YEAR - 1 - (ageWeeks % WEEKS_PER_YEAR);
-      week = { ageWeeks, weekIndex, dayCount: 0, amountKg: 0, demand: 0 };
-      weeks.push(week);
-    }
-    week.dayCount += 1;
-    week.amountKg += amountKg;
-    week.demand += typicalDemands[DAYS_PER_YEAR - 1 - (ageDays % DAYS_PER_YEAR)];
+  for (let ageWeeks = 0; ageWeeks < weekCount; ageWeeks += 1) {
+    const week = summarizeWeek(ageWeeks, history);
+    if (week.dayCount > 0) weeks.push(week);
   }
   return weeks;
 }
 
 export function excludeIdleWeeks(weeks) {
-  const idleRate = IDLE_WEEK_SHARE * computeMeanRate(weeks);
-  return weeks.filter((week) => !isColdWeek(week) || week.amountKg >= idleRate * week.demand);
+  const totalKg = sumWeeks(weeks, (week) => week.amountKg);
+  const idleRate = (IDLE_WEEK_SHARE * totalKg) / sumWeeks(weeks, (week) => week.demand);
+  return weeks.filter((week) => week.amountKg >= idleRate * week.demand || !isColdWeek(week));
 }
