@@ -25,12 +25,15 @@ function computeProStatus(purchase, now) {
   return { isActive: false, expiresAt, nextCheckAt };
 }
 
-/** A purchase outlives a deleted account, so its buyer may then use it with a new account. */
-async function assertPurchaseOwner(database, { accountId }, userId) {
+async function assertPurchaseOwner(database, { store, accountId, userId }) {
   if (accountId === userId) return;
+  // Resubscribing inside Google Play binds no account, but the token is secret and so proves
+  // ownership. An App Store transaction id can be guessed.
+  if (accountId === null && store === "playStore") return;
   if (uuidSchema.validate(accountId).error) {
     throw new HttpError("receiptInvalid", "The purchase is not bound to a user id");
   }
+  // A purchase outlives a deleted account, so its buyer may then use it with a new account.
   if (await findUser(database, accountId)) {
     throw new HttpError("purchaseInUse", "The purchase is bound to another user");
   }
@@ -52,7 +55,7 @@ export async function activatePro(dependencies, { userId, household }, { store, 
   if (!status.isActive) {
     throw new HttpError("receiptInvalid", `receipt is not an active Pro subscription in ${store}`);
   }
-  await assertPurchaseOwner(database, purchase, userId);
+  await assertPurchaseOwner(database, { store, accountId: purchase.accountId, userId });
 
   const subscription = { store, purchaseId: purchase.purchaseId };
   return runWithHouseholdLock(database, household.id, async (transaction) => {
