@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { generateConsumption } from "../../test/syntheticWinter.js";
 import { addCalendarDays } from "../dates/index.js";

@@ -1,1 +1,2 @@
+export { computeSeasonOutlook } from "./computeSeasonOutlook.js";
 export { forecastDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";

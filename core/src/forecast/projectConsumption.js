@@ -18,10 +18,6 @@ const DAILY_DEVIATION_DECAY = 0.5 ** (1 / DEVIATION_HALF_LIFE_DAYS);
 // therefore rises from 0 today to MAX_SAFETY_MARGIN after SAFETY_MARGIN_RAMP_DAYS.
 const MAX_SAFETY_MARGIN = 0.2;
 const SAFETY_MARGIN_RAMP_DAYS = 90;
-const SAFETY_FACTORS = Array.from(
-  { length: DAYS_PER_YEAR },
-  (_, dayIndex) => 1 + MAX_SAFETY_MARGIN * Math.min(1, dayIndex / SAFETY_MARGIN_RAMP_DAYS),
-);
 
 /** Measured consumption is within this factor of the model in about four cases of five. */
 export const RANGE_FACTOR = 1.35;
@@ -36,17 +32,19 @@ function computeRecentDeviation(weeks, homeRates) {
   return deviationKg / (RECENT_WEEK_COUNT * DAYS_PER_WEEK);
 }
 
-function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg) {
+function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, dayCount) {
   const modelTotalsKg = [];
   const expectedTotalsKg = [];
   let modelTotalKg = 0;
   let expectedTotalKg = 0;
   let deviationKg = recentDeviationKg;
-  for (let dayIndex = 0; dayIndex < DAYS_PER_YEAR; dayIndex += 1) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
     const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK) % WEEKS_PER_YEAR;
-    const amountKg = Math.max(0, typicalDemands[dayIndex] * homeRates[weekIndex] + deviationKg);
+    const usualKg = typicalDemands[dayIndex % DAYS_PER_YEAR] * homeRates[weekIndex];
+    const amountKg = Math.max(0, usualKg + deviationKg);
+    const safetyMargin = MAX_SAFETY_MARGIN * Math.min(1, dayIndex / SAFETY_MARGIN_RAMP_DAYS);
     modelTotalKg += amountKg;
-    expectedTotalKg += amountKg * SAFETY_FACTORS[dayIndex];
+    expectedTotalKg += amountKg * (1 + safetyMargin);
     modelTotalsKg[dayIndex] = modelTotalKg;
     expectedTotalsKg[dayIndex] = expectedTotalKg;
     deviationKg *= DAILY_DEVIATION_DECAY;
@@ -55,13 +53,18 @@ function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg) {
 }
 
 /**
- * Projects the cumulative consumption at the end of each of the 365 days from `today`.
+ * Projects the cumulative consumption at the end of each of `dayCount` days from `today`.
  * Returns null with fewer than MIN_RECORDED_DAYS, otherwise:
  * - modelTotalsKg: without the safety margin; the centre of the range
  * - expectedTotalsKg: with the safety margin
  * - weeks: the recorded weeks that the model was fitted to
  */
-export function projectConsumption({ dailyConsumption, today, seasonStartMonth }) {
+export function projectConsumption({
+  dailyConsumption,
+  today,
+  seasonStartMonth,
+  dayCount = DAYS_PER_YEAR,
+}) {
   const typicalDemands = listTypicalDemands(today, seasonStartMonth);
   const recordedWeeks = groupRecordedWeeks(dailyConsumption, today, typicalDemands);
   if (sumWeeks(recordedWeeks, (week) => week.dayCount) < MIN_RECORDED_DAYS) return null;
@@ -69,5 +72,8 @@ export function projectConsumption({ dailyConsumption, today, seasonStartMonth }
   const weeks = excludeIdleWeeks(recordedWeeks);
   const homeRates = learnHomeRates(weeks);
   const recentDeviationKg = computeRecentDeviation(weeks, homeRates);
-  return { weeks, ...accumulateConsumption(typicalDemands, homeRates, recentDeviationKg) };
+  return {
+    weeks,
+    ...accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, dayCount),
+  };
 }

@@ -3,8 +3,8 @@ import { DAYS_PER_YEAR } from "./annualCurve.js";
 
 export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_YEAR = 52;
+export const MAX_HISTORY_DAYS = 3 * WEEKS_PER_YEAR * DAYS_PER_WEEK;
 
-const MAX_HISTORY_WEEKS = 3 * WEEKS_PER_YEAR;
 /** A cold week below this share of its expected consumption is a logging gap or an absence. */
 const IDLE_WEEK_SHARE = 0.25;
 
@@ -41,7 +41,7 @@ export function groupRecordedWeeks(dailyConsumption, today, typicalDemands) {
   const lastIndex = dailyConsumption.length - 1;
   const todayIndex = lastIndex + countCalendarDays(dailyConsumption[lastIndex].date, today);
   const history = { dailyConsumption, yesterdayIndex: todayIndex - 1, typicalDemands };
-  const weekCount = Math.min(MAX_HISTORY_WEEKS, Math.ceil(todayIndex / DAYS_PER_WEEK));
+  const weekCount = Math.ceil(Math.min(todayIndex, MAX_HISTORY_DAYS) / DAYS_PER_WEEK);
   const weeks = [];
   for (let ageWeeks = 0; ageWeeks < weekCount; ageWeeks += 1) {
     const week = summarizeWeek(ageWeeks, history);

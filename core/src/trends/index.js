@@ -1,1 +1,2 @@
-export {};
+export { computeTrends, TREND_RANGES } from "./computeTrends.js";
+export { findLastPricedDelivery } from "./prices.js";
