@@ -16,7 +16,7 @@ export function createRecordTable(householdId) {
 
   function findRejectionCode(record, storedRecord, role) {
     if (findRecordError(record)) return "invalidRecord";
-    if (record.changeId === storedRecord?.changeId) return null;
+    if (storedRecord && !isNewerVersion(record, storedRecord)) return null;
     if (role !== "owner" && isOwnerOnlyChange(record.type, storedRecord !== null)) {
       return "ownerOnly";
     }

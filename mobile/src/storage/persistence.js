@@ -1,5 +1,6 @@
 import { splitIntoBatches } from "./splitIntoBatches.js";
 import {
+  FIRST_GENERATION,
   parseData,
   parseKeyGeneration,
   parsePointer,
@@ -8,7 +9,6 @@ import {
 } from "./storageFormat.js";
 import { createTransactionalStorage } from "./transactionalStorage.js";
 
-const FIRST_GENERATION = 1;
 const REPLACEMENT_BATCH_SIZE = 2000;
 
 /**

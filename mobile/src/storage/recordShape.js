@@ -5,10 +5,15 @@ const DATE_PATTERN = new RegExp(`^${DATE_SOURCE}$`);
 const INSTANT_PATTERN = new RegExp(`^${DATE_SOURCE}T([01]\\d|2[0-3])(:[0-5]\\d){2}\\.\\d{3}Z$`);
 const CURRENCY_PATTERN = /^[A-Z]{3}$/;
 
+function isDayInMonth(isoText) {
+  const day = isoText.slice(8, 10);
+  return day <= "28" || new Date(isoText).getUTCDate() === Number(day);
+}
+
 const isText = (value) => typeof value === "string";
 const isQuantity = (value) => Number.isFinite(value) && value >= 0;
-const isDate = (value) => isText(value) && DATE_PATTERN.test(value);
-const isInstant = (value) => isText(value) && INSTANT_PATTERN.test(value);
+const isDate = (value) => isText(value) && DATE_PATTERN.test(value) && isDayInMonth(value);
+const isInstant = (value) => isText(value) && INSTANT_PATTERN.test(value) && isDayInMonth(value);
 
 const SHAPE_CHECK_BY_RECORD_TYPE = new Map(
   Object.entries({

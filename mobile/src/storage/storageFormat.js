@@ -2,6 +2,8 @@ import { SETTINGS_ID } from "@hopperwise/core";
 import { hasReadableShape } from "./recordShape.js";
 import { StorageError } from "./StorageError.js";
 
+export const FIRST_GENERATION = 1;
+
 const FORMAT_VERSION = 1;
 const POINTER_KEY = "hopperwise:pointer";
 const DATA_KEY_PREFIX = "hopperwise:data:";
@@ -35,19 +37,30 @@ function parseJsonOrNull(text) {
   }
 }
 
+function hasKeyWithPrefix(valuesByKey, prefix) {
+  return [...valuesByKey.keys()].some((key) => key.startsWith(prefix));
+}
+
+// Only the first generation can be empty, because a replacement always stores the preferences.
+function hasGeneration(valuesByKey, generation) {
+  return (
+    generation === FIRST_GENERATION || hasKeyWithPrefix(valuesByKey, getDataKey(generation, ""))
+  );
+}
+
 /** Returns the current generation, or null on a new installation. */
 export function parsePointer(valuesByKey) {
   const pointerText = valuesByKey.get(POINTER_KEY);
-  if (pointerText === undefined) {
-    const hasData = [...valuesByKey.keys()].some((key) => key.startsWith(DATA_KEY_PREFIX));
-    if (!hasData) return null;
-  }
+  if (pointerText === undefined && !hasKeyWithPrefix(valuesByKey, DATA_KEY_PREFIX)) return null;
   const pointer = parseJsonOrNull(pointerText);
   if (pointer?.formatVersion > FORMAT_VERSION) {
     const message = `formatVersion must be at most ${FORMAT_VERSION}, found ${pointer.formatVersion}`;
     throw new StorageError("newerFormat", message);
   }
-  if (pointer?.formatVersion !== FORMAT_VERSION || !Number.isInteger(pointer.generation)) {
+  if (
+    pointer?.formatVersion !== FORMAT_VERSION ||
+    !hasGeneration(valuesByKey, pointer.generation)
+  ) {
     throw new StorageError("damagedData", `${POINTER_KEY} is invalid, found ${pointerText}`);
   }
   return pointer.generation;

@@ -1,9 +1,13 @@
 import { isNewerVersion } from "@hopperwise/core";
 
+// Such an entry is hidden on this device only, so it is never uploaded and never wins a merge.
+const isOwnerOnlyRejection = (entry) => entry.rejectionCode === "ownerOnly";
+
 /** Returns the entries to store so that every record is uploaded. */
 export function markAllPending(entriesById) {
-  const entries = [...entriesById.values()];
-  return entries.filter((entry) => !entry.pending).map(({ record }) => ({ record, pending: true }));
+  return [...entriesById.values()]
+    .filter((entry) => !entry.pending && !isOwnerOnlyRejection(entry))
+    .map(({ record }) => ({ record, pending: true }));
 }
 
 function buildPushedEntry(record, rejection) {
@@ -16,8 +20,9 @@ function buildPushedEntry(record, rejection) {
 }
 
 function shouldAdoptPulledRecord(pulledRecord, entry) {
-  if (!entry || isNewerVersion(pulledRecord, entry.record)) return true;
-  // After a database restore, the owner uploads the version that a member could not.
+  if (!entry || isOwnerOnlyRejection(entry) || isNewerVersion(pulledRecord, entry.record))
+    return true;
+  // The server has since accepted a rejected version from another device.
   return entry.rejectionCode !== undefined && pulledRecord.changeId === entry.record.changeId;
 }
 

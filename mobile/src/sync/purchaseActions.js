@@ -1,4 +1,14 @@
+import { HouseholdError } from "./HouseholdError.js";
 import { activateHousehold, savePurchaseIntent } from "./proActivation.js";
+
+function assertCanUsePro({ user, household }, dataset) {
+  if (household && household.ownerUserId !== user.id) {
+    throw new HouseholdError("ownerOnly", `User ${user.id} does not own household ${household.id}`);
+  }
+  if (!household && !dataset.settings) {
+    throw new HouseholdError("setupRequired", "dataset.settings is required to create a household");
+  }
+}
 
 /**
  * Both actions create the household or renew its Pro, and resolve to `{ user, household }`. They
@@ -26,8 +36,9 @@ export function createPurchaseActions({ recordStore, syncEngine, services }) {
     try {
       return await syncEngine.runPurchaseTask(async () => {
         // This also proves, before any payment, that the server is reachable and the session valid.
-        const { user } = await api.getAccount();
-        const purchase = await requestPurchaseWithIntent(user.id, requestPurchase);
+        const account = await api.getAccount();
+        assertCanUsePro(account, recordStore.getState().dataset);
+        const purchase = await requestPurchaseWithIntent(account.user.id, requestPurchase);
         return purchase ? activateHousehold({ recordStore, services }, purchase) : null;
       });
     } catch (error) {
