@@ -1,1 +1,3 @@
-export {};
+export { MAX_BACKUP_BYTES } from "./backupFormat.js";
+export { createBackup } from "./createBackup.js";
+export { parseBackup } from "./parseBackup.js";

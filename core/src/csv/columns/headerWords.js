@@ -1,0 +1,54 @@
+import { createWordMap } from "../cells/text.js";
+
+/** The meaning of each English, German and French header word, in `normalizeText` form. */
+export const MEANING_BY_WORD = createWordMap({
+  type: "type kind event entry typ art vorgang eintrag evenement operation",
+  date: "date dates datum lieferdatum kaufdatum liefertag liefertermin datetime",
+  secondaryDate: `day when timestamp tag wann zeitpunkt zeitstempel bestelldatum rechnungsdatum jour
+    horodatage horodateur`,
+  time: "time zeit uhrzeit heure",
+  exact: "exact",
+  quantity: `quantity qty menge liefermenge fullmenge nachfullmenge gesamtmenge pelletmenge
+    quantite quantites qte`,
+  weight: "weight gewicht gesamtgewicht nettogewicht poids",
+  count: "count anzahl nombre nb nbre",
+  secondaryQuantity: `amount added refill refilled pellets nachgefullt eingefullt nachfullung
+    granules ajout ajoute ajoutes remplissage`,
+  level: "level reading fullstand fuellstand stand pegel niveau releve",
+  hopper: "hopper behalter tremie reservoir",
+  after: "after nach danach nachher apres",
+  filledToTop: "full top voll plein pleine",
+  unit: "unit units uom einheit mengeneinheit unite",
+  size: "size grosse groesse taille",
+  bagSize: "sackgewicht sackgrosse sackgroesse",
+  cost: `cost costs paid spent kosten betrag bezahlt ausgaben cout couts montant paye depense
+    depenses`,
+  total: `total totals sum summe gesamt gesamtpreis gesamtkosten gesamtbetrag gesamtsumme endpreis
+    rechnungsbetrag somme totale`,
+  price: "price prices preis kaufpreis pelletpreis bruttopreis nettopreis prix tarif",
+  unitPrice: "each unitaire pu einzelpreis stuckpreis stueckpreis",
+  per: "/ per pro je par",
+  currency: "currency wahrung waehrung devise monnaie",
+  supplier: `supplier suppliers vendor seller dealer store shop retailer merchant company lieferant
+    handler haendler anbieter verkaufer firma fournisseur vendeur magasin revendeur livreur`,
+  note: `note notes comment comments remark remarks memo description notiz notizen bemerkung
+    bemerkungen kommentar anmerkung anmerkungen beschreibung remarque remarques commentaire
+    commentaires observation observations`,
+
+  // The remaining meanings rank or exclude columns that compete for one field.
+  delivery: "delivery lieferung livraison",
+  preferred: `delivered purchase purchased bought geliefert gekauft livre livree livres achat gross
+    incl brutto inkl ttc`,
+  derived: `stock storage inventory balance cumulative running average avg rate bestand lagerbestand
+    restbestand lager vorrat kumuliert durchschnitt cumul cumule moyenne moyen`,
+  remaining: "left remaining rest restant restants restante reste",
+  surcharge: `fee fees shipping freight tax vat deposit discount mwst ust versand fracht rabatt tva
+    frais remise`,
+});
+
+/** German compounds that contain the unit of a price. */
+export const TOKENS_BY_COMPOUND = new Map([
+  ["tonnenpreis", ["preis", "pro", "tonne"]],
+  ["kilopreis", ["preis", "pro", "kg"]],
+  ["sackpreis", ["preis", "pro", "sack"]],
+]);

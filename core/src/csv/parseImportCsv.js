@@ -1,0 +1,63 @@
+import {
+  describeColumns,
+  detectMapping,
+  listMappableFields,
+  listMissingFields,
+} from "./columns/detectColumns.js";
+import { createRowContext } from "./format/createRowContext.js";
+import { readTable } from "./readTable.js";
+import { readRecords } from "./rows/readRecords.js";
+
+const SAMPLE_VALUE_COUNT = 3;
+
+function buildResult(fields) {
+  const columnFields = { columns: [], mapping: {}, mappableFields: [] };
+  return { records: [], rowErrors: [], ...columnFields, format: null, error: null, ...fields };
+}
+
+function summarizeColumn({ index, header, samples }, mapping) {
+  const field = Object.keys(mapping).find((candidate) => mapping[candidate] === index) ?? null;
+  return { index, header, field, sampleValues: samples.slice(0, SAMPLE_VALUE_COUNT) };
+}
+
+/**
+ * Reads deliveries, refills and readings from CSV text. docs/import-and-backup.md describes the
+ * result and its codes.
+ *
+ * @param options `{ recordType, locale, unit, bagSizeKg, hopperCapacityKg, currency, now }` and
+ *   the owner's overrides: `mapping`, and a value for any key of the result's `format`.
+ * @returns `{ records, rowErrors, columns, mapping, mappableFields, format, error }`
+ */
+export function parseImportCsv(text, options) {
+  const table = readTable(text);
+  if (table.error) return buildResult({ error: table.error });
+
+  const columns = describeColumns(table);
+  const requestedMapping = options.mapping ?? detectMapping(columns, options.recordType);
+  const mappableFields = listMappableFields(requestedMapping, options.recordType);
+  const mapping = Object.fromEntries(
+    Object.entries(requestedMapping).filter(
+      ([field, index]) => mappableFields.includes(field) && columns[index],
+    ),
+  );
+  const columnFields = {
+    columns: columns
+      .filter(({ header, samples }) => header !== "" || samples.length > 0)
+      .map((column) => summarizeColumn(column, mapping)),
+    mapping,
+    mappableFields,
+  };
+
+  const missingFields = listMissingFields(mapping, options.recordType);
+  if (missingFields.length > 0) {
+    return buildResult({ ...columnFields, error: { code: "missingColumns", missingFields } });
+  }
+  const context = createRowContext(table, columns, mapping, options);
+  return buildResult({ ...columnFields, ...readRecords(table, context), format: context.format });
+}
+
+/** Returns `mapping` with the column assigned to `field` alone. A null `field` ignores the column. */
+export function assignImportColumn(mapping, columnIndex, field) {
+  const otherEntries = Object.entries(mapping).filter(([, index]) => index !== columnIndex);
+  return Object.fromEntries(field ? [...otherEntries, [field, columnIndex]] : otherEntries);
+}

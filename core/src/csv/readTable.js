@@ -1,0 +1,75 @@
+import Papa from "papaparse";
+import { hasContent } from "./cells/text.js";
+import { findHeader, isDataRow, scoreHeaderRow } from "./columns/findHeader.js";
+import { exceedsByteLimit } from "./encoding.js";
+import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "./limits.js";
+
+const DELIMITERS = ["\t", ";", ",", "|"];
+// Excel takes the delimiter from this line and does not show it as a row.
+const SEPARATOR_LINE_PATTERN = /^"?sep=([\t;,|])"?[\t;, ]*(?:\r\n?|\n)/i;
+const HEAD_ROW_COUNT = 40;
+const HEAD_LENGTH = 16_384;
+
+/**
+ * papaparse accepts one line ending per file and no space before an opening quote.
+ * This normalizes both and leaves the content of quoted cells unchanged.
+ */
+function normalizeSyntax(text, delimiter) {
+  const pattern = new RegExp(`(?<=^|[${delimiter}\\r\\n]) *("[^"]*(?:""[^"]*)*")|\\r\\n?`, "g");
+  return text.replace(pattern, (_match, quotedCell) => quotedCell ?? "\n");
+}
+
+/** Reads up to `maxRowCount` non-empty rows as `{ rowNumber, cells }`, or up to an `error`. */
+function readRows(text, delimiter, maxRowCount) {
+  const rows = [];
+  let rowNumber = 0;
+  let error = null;
+  const collectRow = ({ data: cells, errors }, parser) => {
+    rowNumber += 1;
+    const excessCells = cells.splice(MAX_IMPORT_COLUMN_COUNT);
+    if (errors.length > 0) error = { code: "malformedQuotes", rowNumber };
+    else if (excessCells.some(hasContent)) error = { code: "tooManyColumns", rowNumber };
+    else if (cells.some(hasContent)) rows.push({ rowNumber, cells });
+    if (error || rows.length === maxRowCount) parser.abort();
+  };
+  Papa.parse(normalizeSyntax(text, delimiter), { delimiter, newline: "\n", step: collectRow });
+  return { rows, error };
+}
+
+/**
+ * Picks the delimiter that yields a header and dated rows. papaparse's own guess compares cell
+ * counts, which title rows and decimal commas distort.
+ */
+function detectDelimiter(text) {
+  const scores = DELIMITERS.map((delimiter) => {
+    const { rows, error } = readRows(text.slice(0, HEAD_LENGTH), delimiter, HEAD_ROW_COUNT);
+    const splitRows = rows.filter(({ cells }) => cells.length > 1);
+    const headerScore = Math.max(0, ...splitRows.map(scoreHeaderRow));
+    // The number of rows that split at all only breaks ties.
+    const splitRowCount = splitRows.length + (error?.code === "tooManyColumns" ? 1 : 0);
+    return headerScore + splitRows.filter(isDataRow).length + splitRowCount / HEAD_ROW_COUNT;
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+function splitTable(allRows) {
+  if (allRows.length === 0) return { error: { code: "emptyFile" } };
+  const { headers, titleRowCount, dataStartIndex } = findHeader(allRows.slice(0, HEAD_ROW_COUNT));
+  const rows = allRows.slice(dataStartIndex);
+  if (rows.length > MAX_IMPORT_ROW_COUNT) return { error: { code: "tooManyRows" } };
+  if (headers.length < 2) return { error: { code: "notTable" } };
+  if (rows.length === 0) return { error: { code: "noDataRows" } };
+  const titleRows = allRows.slice(0, titleRowCount);
+  const headerRows = allRows.slice(titleRowCount, dataStartIndex);
+  return { headers, titleRows, headerRows, rows, error: null };
+}
+
+/** Splits CSV text into `{ headers, titleRows, headerRows, rows }`, or returns `{ error }`. */
+export function readTable(fileText) {
+  if (exceedsByteLimit(fileText, MAX_IMPORT_BYTES)) return { error: { code: "fileTooLarge" } };
+  const text = fileText.replace(/^\uFEFF+/, "");
+  const body = text.replace(SEPARATOR_LINE_PATTERN, "");
+  const delimiter = SEPARATOR_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(body);
+  const { rows, error } = readRows(body, delimiter, HEAD_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1);
+  return error ? { error } : splitTable(rows);
+}

@@ -1,0 +1,76 @@
+import { containsSummaryWord, isSummaryWord } from "../cells/keywords.js";
+import { hasContent, normalizeText } from "../cells/text.js";
+import { isDataRow, listHeaderFields } from "../columns/findHeader.js";
+import { readRecord } from "./readRecord.js";
+import { captureRowError, getCell } from "./rowAccess.js";
+
+const MAX_VALUE_LENGTH = 80;
+const SKIPPED_CODES = ["totalRow", "textRow"];
+
+function buildRowError({ rowNumber, cells }, { code, field = null, value }) {
+  return {
+    rowNumber,
+    code,
+    field,
+    value: (value ?? cells.find(hasContent)).trim().slice(0, MAX_VALUE_LENGTH),
+    isSkipped: SKIPPED_CODES.includes(code),
+  };
+}
+
+function repeatsHeader({ cells }, headerRows) {
+  return headerRows.some((headerRow) =>
+    cells.every(
+      (cell, index) => normalizeText(cell) === normalizeText(headerRow.cells[index] ?? ""),
+    ),
+  );
+}
+
+// A supplier may be named "Total Energies", and a note may mention a total.
+const isFreeTextColumn = (index, { mapping }) =>
+  index === mapping.supplier || index === mapping.note;
+
+/** Returns `{ code, value }` if a row without a date is part of the sheet's layout, else null. */
+function classifyUndatedRow(row, headerRows, context) {
+  if (repeatsHeader(row, headerRows)) return { code: "repeatedHeader" };
+  const hasQuantity = context.parseNumber(getCell(row, context.quantityField, context)) !== null;
+  const fields = row.cells.some((cell) => /^\s*\d/.test(cell)) ? [] : listHeaderFields(row.cells);
+  if (fields.length > 1 && fields.includes("date")) return { code: "otherTable" };
+
+  const label = row.cells.find((cell, index) =>
+    isFreeTextColumn(index, context) ? isSummaryWord(cell) : containsSummaryWord(cell),
+  );
+  if (label) return { code: "totalRow", value: label };
+  return !hasQuantity && row.cells.filter(hasContent).length === 1 ? { code: "textRow" } : null;
+}
+
+function classifyLayoutRow(row, headerRows, context) {
+  if (!context.splitDate(getCell(row, "date", context))) {
+    return classifyUndatedRow(row, headerRows, context);
+  }
+  const mayHoldLabel = context.mapping.date !== 0 && !isFreeTextColumn(0, context);
+  return mayHoldLabel && isSummaryWord(row.cells[0]) ? { code: "totalRow" } : null;
+}
+
+/** Reads each data row of a table into `records` or `rowErrors`. */
+export function readRecords({ titleRows, headerRows, rows }, context) {
+  const records = [];
+  // The header's columns and units do not apply above it, or below a different header.
+  const otherTable = { code: "otherTable" };
+  const rowErrors = titleRows.filter(isDataRow).map((row) => buildRowError(row, otherTable));
+  let isInOtherTable = false;
+
+  for (const row of rows) {
+    const layout = classifyLayoutRow(row, headerRows, context);
+    if (layout?.code === "repeatedHeader") {
+      isInOtherTable = false;
+    } else if (layout || isInOtherTable) {
+      isInOtherTable ||= layout.code === otherTable.code;
+      rowErrors.push(buildRowError(row, layout ?? otherTable));
+    } else {
+      const { result, rowError } = captureRowError(() => readRecord(row, context));
+      if (rowError) rowErrors.push(buildRowError(row, rowError));
+      else records.push(result);
+    }
+  }
+  return { records, rowErrors };
+}
