@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from "@hopperwise/core";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { buildSettings } from "../../../core/test/builders.js";
 import { createHouseholdBackup } from "./householdBackup.js";
 import { createSimulatedDevice, joinOwnerHousehold } from "./simulatedDevice.js";

@@ -17,8 +17,8 @@ function convertToApiError({ response, message }) {
 }
 
 /** An axios instance whose requests resolve to the response body and reject with ApiError. */
-export function createHttpClient({ baseUrl, tokenStore, timeoutMs = REQUEST_TIMEOUT_MS }) {
-  const httpClient = createAxios({ baseURL: baseUrl, timeout: timeoutMs });
+export function createHttpClient({ baseUrl, tokenStore }) {
+  const httpClient = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 
   httpClient.interceptors.request.use(async (config) => {
     const token = await tokenStore.getToken();

@@ -82,7 +82,6 @@ export function createSyncEngine({ recordStore, services }) {
   }
 
   function handleRecordStoreChange(state, previousState) {
-    publishConnectionState();
     const hasLoaded = state.status !== previousState.status;
     const hasNewLink = state.householdLink?.linkId !== previousState.householdLink?.linkId;
     const hasNewChanges = isLinkActive() && state.pendingCount > previousState.pendingCount;
@@ -96,7 +95,6 @@ export function createSyncEngine({ recordStore, services }) {
       network.subscribe((isOnline) => isOnline && requestSync()),
       appState.subscribe((isActive) => isActive && requestSync()),
     ];
-    publishConnectionState();
     syncNow();
   }
 
@@ -106,5 +104,6 @@ export function createSyncEngine({ recordStore, services }) {
     clearTimeout(timer);
   }
 
+  recordStore.subscribe(publishConnectionState);
   return { store, start, stop, syncNow, runPurchaseTask };
 }
