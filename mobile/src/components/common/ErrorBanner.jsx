@@ -1,0 +1,14 @@
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { Banner } from "./Banner.jsx";
+
+/** Shows and announces a failed action. Renders nothing without a `message`. */
+export function ErrorBanner({ message, ...props }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View aria-live="polite">
+      <Banner tone="error" message={message} {...props} />
+    </View>
+  );
+}

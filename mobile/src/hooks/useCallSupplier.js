@@ -1,0 +1,29 @@
+import { useLocalization } from "../contexts/LocalizationContext.jsx";
+import { useServices } from "../contexts/RuntimeContext.jsx";
+import { useSnackbar } from "../contexts/SnackbarContext.jsx";
+
+const PHONE_NUMBER_PATTERN = /\+?\d(?:[\s().\-/–]*\d){3,}/;
+
+/** Returns the first number in the free-text `phone` as dialable digits, or null if it has none. */
+export function extractPhoneNumber(phone) {
+  // "+43 (0) 1 234" omits its trunk prefix when dialed with the country code.
+  const match = PHONE_NUMBER_PATTERN.exec(phone.replace(/(\d\s*)\(0\)/, "$1"));
+  return match && match[0].replace(/[^\d+]/g, "");
+}
+
+export const hasPhoneNumber = (supplier) => Boolean(supplier && extractPhoneNumber(supplier.phone));
+
+/** Returns `callSupplier(supplier)`, for a supplier that passes hasPhoneNumber. */
+export function useCallSupplier() {
+  const { t } = useLocalization();
+  const { links } = useServices();
+  const showSnackbar = useSnackbar();
+
+  return async function callSupplier({ phone }) {
+    try {
+      await links.openUrl(`tel:${extractPhoneNumber(phone)}`);
+    } catch {
+      showSnackbar(t("errors.callFailed", { phone }));
+    }
+  };
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { subMinutes } from "date-fns/subMinutes";
+import { Banner } from "../../components/common/Banner.jsx";
+import { useLocalization } from "../../contexts/LocalizationContext.jsx";
+import { useRuntime } from "../../contexts/RuntimeContext.jsx";
+import { useAlertStore } from "../../hooks/store/useAlertStore.js";
+import { useRecordStore } from "../../hooks/store/useRecordStore.js";
+
+/** A banner whose title, message and action label are under `notices.<name>`. */
+function Notice({ name, ...bannerProps }) {
+  const { t } = useLocalization();
+  return (
+    <Banner
+      title={t(`notices.${name}.title`)}
+      message={t(`notices.${name}.message`)}
+      actionLabel={t(`notices.${name}.action`)}
+      {...bannerProps}
+    />
+  );
+}
+
+export function NotificationBanner() {
+  const { services, alertScheduler } = useRuntime();
+  const permission = useAlertStore((state) => state.permission);
+  const hasFailed = useAlertStore((state) => state.hasFailed);
+
+  if (permission === "denied") {
+    return (
+      <Notice
+        name="notificationsDenied"
+        tone="warning"
+        icon="bell-off"
+        onPress={() => services.links.openSystemSettings()}
+      />
+    );
+  }
+  if (permission === "undetermined") {
+    return (
+      <Notice
+        name="notificationsNotAsked"
+        icon="bell-ring"
+        onPress={alertScheduler.requestPermission}
+      />
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Notice
+        name="schedulingFailed"
+        tone="warning"
+        icon="bell-alert"
+        onPress={alertScheduler.rescheduleAlerts}
+      />
+    );
+  }
+  return null;
+}
+
+export function UnreadableRecordsBanner() {
+  const { t } = useLocalization();
+  const count = useRecordStore((state) => state.unreadableCount);
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="database-alert"
+      title={t("banners.unreadableTitle", { count })}
+      message={t("banners.unreadableMessage")}
+    />
+  );
+}
+
+function getLevelNoticeName(status) {
+  if (status.burnRateKgPerDay === null) return "collectingData";
+  if (status.burnRateSource === "refills") return "rateFromRefills";
+  return status.isLevelStale ? "levelStale" : null;
+}
+
+/** Asks for the one entry that would improve the estimates most. */
+export function EstimateBanner({ status }) {
+  const navigation = useNavigation();
+  if (status.isPaused) return null;
+  if (status.isRefillMissing) {
+    // The missing refill must precede the reading that it explains.
+    const at = subMinutes(status.lastReadingAt, 1).toISOString();
+    return (
+      <Notice
+        name="refillMissing"
+        icon="help-circle"
+        onPress={() => navigation.navigate("Refill", { at })}
+      />
+    );
+  }
+  const name = getLevelNoticeName(status);
+  return name && <Notice name={name} onPress={() => navigation.navigate("Reading")} />;
+}

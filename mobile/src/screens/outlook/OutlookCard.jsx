@@ -1,0 +1,3 @@
+export function OutlookCard() {
+  return null;
+}
