@@ -1,19 +1,13 @@
 import { endOfDay } from "date-fns/endOfDay";
-import {
-  addCalendarDays,
-  countCalendarDays,
-  parseCalendarDate,
-  toCalendarDate,
-} from "../dates/index.js";
-import { listDailyConsumption } from "../fuel/dailyConsumption.js";
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../dates/index.js";
 import { createFuelProjection } from "../fuel/fuelProjection.js";
 import { projectFuelStatus } from "../fuel/fuelStatus.js";
-import { DAYS_PER_YEAR, getHeatingEndDate } from "./annualCurve.js";
 import { countDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";
 import { buildInventorySeries } from "./inventorySeries.js";
 import { planOrder } from "./orderPlan.js";
-import { MIN_RECORDED_DAYS, projectConsumption } from "./projectConsumption.js";
-import { DAYS_PER_WEEK, isColdWeek, MAX_HISTORY_DAYS, sumWeeks } from "./weeklyHistory.js";
+import { MIN_RECORDED_DAYS } from "./projectConsumption.js";
+import { countBurningDays, createSeasonForecast, selectHistory } from "./seasonForecast.js";
+import { DAYS_PER_WEEK, isColdWeek } from "./weeklyHistory.js";
 
 /**
  * @typedef {object} MissingOutlook
@@ -29,6 +23,7 @@ import { DAYS_PER_WEEK, isColdWeek, MAX_HISTORY_DAYS, sumWeeks } from "./weeklyH
  * @property {string | null} latestRunOutDate
  * @property {string | null} orderByDate The first date with an order alert, if nothing is logged.
  * @property {boolean} isOrderDue `orderByDate` is today.
+ * @property {boolean} isPaused The boiler is off, and the figures assume that it restarts today.
  * @property {import("./orderPlan.js").OrderPlan | null} orderPlan Null when the stock lasts.
  * @property {number} leftoverKg The stock after `seasonEndDate`; 0 when it runs out.
  * @property {number} safetyMarginKg Included in the consumption projected until `seasonEndDate`.
@@ -40,47 +35,6 @@ import { DAYS_PER_WEEK, isColdWeek, MAX_HISTORY_DAYS, sumWeeks } from "./weeklyH
  *   The home's earlier years; a typical winter scaled to its cold weeks; or, as a rough figure, a
  *   typical winter scaled to its mild weeks.
  */
-
-/**
- * @typedef {object} SeasonForecast
- * @property {string} startDate Index 0 of the arrays in `consumption`.
- * @property {number} inventoryKg The total on `startDate`.
- * @property {number} todayIndex
- * @property {number} seasonEndIndex
- * @property {object} consumption The result of projectConsumption.
- */
-
-/**
- * The forecast starts at the last record, like that of the order alerts, so that both give the
- * same date. Nothing burns during a pause, so it then starts now.
- */
-function selectHistory(fuelProjection, now) {
-  const { timeline, lastEventMs } = fuelProjection;
-  const { isPaused } = projectFuelStatus(fuelProjection, now);
-  const startMs = isPaused ? now.getTime() : Math.min(lastEventMs, now.getTime());
-  const startDate = toCalendarDate(new Date(startMs));
-  const historyStartMs = parseCalendarDate(addCalendarDays(startDate, -MAX_HISTORY_DAYS)).getTime();
-  return { startDate, dailyConsumption: listDailyConsumption(timeline, historyStartMs, startMs) };
-}
-
-/** @returns {SeasonForecast} */
-function createSeasonForecast(
-  fuelProjection,
-  { startDate, dailyConsumption },
-  today,
-  seasonEndDate,
-) {
-  const todayIndex = countCalendarDays(startDate, today);
-  const seasonEndIndex = countCalendarDays(startDate, seasonEndDate);
-  const consumption = projectConsumption({
-    dailyConsumption,
-    today: startDate,
-    seasonStartMonth: fuelProjection.settings.seasonStartMonth,
-    dayCount: Math.max(todayIndex + DAYS_PER_YEAR, seasonEndIndex + 1),
-  });
-  const inventoryKg = fuelProjection.lastEventTotalKg;
-  return { startDate, inventoryKg, todayIndex, seasonEndIndex, consumption };
-}
 
 function findRunOutDates({ consumption, inventoryKg, startDate, todayIndex }) {
   const { expectedDays, minDays, maxDays } = countDaysUntilEmpty(consumption, inventoryKg);
@@ -95,14 +49,20 @@ function findRunOutDates({ consumption, inventoryKg, startDate, todayIndex }) {
   };
 }
 
-/** Evaluates the end of each day, as planAlerts does. */
+/**
+ * Evaluates the end of each day, as planAlerts does. The alerts assume that a pause never ends, so
+ * the result is also limited to `orderSoonDays` before `runOutDate`.
+ */
 function findOrderByDate(fuelProjection, today, runOutDate) {
   if (runOutDate === null) return null;
-  for (let date = today; date < runOutDate; date = addCalendarDays(date, 1)) {
-    const { inventoryAlert } = projectFuelStatus(fuelProjection, endOfDay(parseCalendarDate(date)));
-    if (inventoryAlert !== "ok") return date;
+  const latestDate = addCalendarDays(runOutDate, -fuelProjection.settings.orderSoonDays);
+  const hasOrderAlert = (date) =>
+    projectFuelStatus(fuelProjection, endOfDay(parseCalendarDate(date))).inventoryAlert !== "ok";
+  let orderByDate = today;
+  while (orderByDate < latestDate && !hasOrderAlert(orderByDate)) {
+    orderByDate = addCalendarDays(orderByDate, 1);
   }
-  return runOutDate;
+  return orderByDate;
 }
 
 function computeSeasonBalance(dataset, { consumption, inventoryKg, seasonEndIndex }) {
@@ -116,8 +76,7 @@ function computeSeasonBalance(dataset, { consumption, inventoryKg, seasonEndInde
   };
 }
 
-function describeBasis({ consumption: { weeks }, seasonEndIndex }) {
-  const recordedDayCount = sumWeeks(weeks, (week) => week.dayCount);
+function describeBasis({ consumption: { weeks, recordedDayCount }, seasonEndIndex }) {
   if (!weeks.some(isColdWeek)) return { code: "mildWeatherOnly", recordedDayCount };
   const comingWeekCount = seasonEndIndex / DAYS_PER_WEEK;
   const knownWeekIndexes = new Set(
@@ -135,23 +94,21 @@ function describeBasis({ consumption: { weeks }, seasonEndIndex }) {
 export function computeSeasonOutlook(dataset, now) {
   const fuelProjection = createFuelProjection(dataset, now);
   const history = selectHistory(fuelProjection, now);
-  const recordedDayCount = history.dailyConsumption.filter(
-    ({ date, amountKg, isEstimated }) => amountKg > 0 && !isEstimated && date < history.startDate,
-  ).length;
+  const recordedDayCount = countBurningDays(history);
   if (recordedDayCount < MIN_RECORDED_DAYS) {
     return { state: "tooLittleData", recordedDayCount, requiredDayCount: MIN_RECORDED_DAYS };
   }
 
   const today = toCalendarDate(now);
-  const seasonEndDate = getHeatingEndDate(today, dataset.settings.seasonStartMonth);
-  const forecast = createSeasonForecast(fuelProjection, history, today, seasonEndDate);
+  const forecast = createSeasonForecast(fuelProjection, history, today);
   const runOutDates = findRunOutDates(forecast);
   const orderByDate = findOrderByDate(fuelProjection, today, runOutDates.runOutDate);
   return {
     ...computeSeasonBalance(dataset, forecast),
     ...runOutDates,
     ...buildInventorySeries(dataset, history.dailyConsumption, forecast, today),
-    seasonEndDate,
+    seasonEndDate: forecast.seasonEndDate,
+    isPaused: forecast.isPaused,
     orderByDate,
     isOrderDue: orderByDate === today,
     basis: describeBasis(forecast),

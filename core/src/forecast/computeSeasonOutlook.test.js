@@ -87,6 +87,17 @@ describe("computeSeasonOutlook dates", () => {
     });
   });
 
+  test("sets orderByDate orderSoonDays before runOutDate while the boiler is off", () => {
+    const outlook = computeOutlook({ records: [buildBoilerPause(1, null)] }, AUGUST_DAY_INDEX);
+    expect(outlook.orderByDate).toBe(addCalendarDays(outlook.runOutDate, -21));
+  });
+
+  test("agrees with the forecast of the order alerts while the boiler is off", () => {
+    const options = { records: [buildBoilerPause(1, null)] };
+    const { forecastDaysLeft } = computeFuelStatus(buildHome(options), getDayInstant(60));
+    expect(computeOutlook(options, 60).runOutDate).toBe(getDayDate(60 + forecastDaysLeft));
+  });
+
   test("moves a run-out date that has passed to today", () => {
     expect(computeOutlook({ storageKg: 0 }, 30).runOutDate).toBe(getDayDate(30));
   });

@@ -17,7 +17,7 @@ const DAILY_DEVIATION_DECAY = 0.5 ** (1 / DEVIATION_HALF_LIFE_DAYS);
 // Running out costs more than ordering early, and uncertainty grows with distance. The margin
 // therefore rises from 0 today to MAX_SAFETY_MARGIN after SAFETY_MARGIN_RAMP_DAYS.
 const MAX_SAFETY_MARGIN = 0.2;
-const SAFETY_MARGIN_RAMP_DAYS = 90;
+const SAFETY_MARGIN_RAMP_DAYS = 60;
 
 /** Measured consumption is within this factor of the model in about four cases of five. */
 export const RANGE_FACTOR = 1.35;
@@ -58,6 +58,7 @@ function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, day
  * - modelTotalsKg: without the safety margin; the centre of the range
  * - expectedTotalsKg: with the safety margin
  * - weeks: the recorded weeks that the model was fitted to
+ * - recordedDayCount: the days that were read, idle weeks included
  */
 export function projectConsumption({
   dailyConsumption,
@@ -67,13 +68,12 @@ export function projectConsumption({
 }) {
   const typicalDemands = listTypicalDemands(today, seasonStartMonth);
   const recordedWeeks = groupRecordedWeeks(dailyConsumption, today, typicalDemands);
-  if (sumWeeks(recordedWeeks, (week) => week.dayCount) < MIN_RECORDED_DAYS) return null;
+  const recordedDayCount = sumWeeks(recordedWeeks, (week) => week.dayCount);
+  if (recordedDayCount < MIN_RECORDED_DAYS) return null;
 
   const weeks = excludeIdleWeeks(recordedWeeks);
   const homeRates = learnHomeRates(weeks);
   const recentDeviationKg = computeRecentDeviation(weeks, homeRates);
-  return {
-    weeks,
-    ...accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, dayCount),
-  };
+  const totals = accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, dayCount);
+  return { ...totals, weeks, recordedDayCount };
 }
