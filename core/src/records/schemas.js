@@ -98,7 +98,8 @@ export const RECORD_TYPES = Object.keys(FIELDS_BY_RECORD_TYPE);
 
 const commonSchema = Joi.object({
   type: Joi.valid(...RECORD_TYPES),
-  id,
+  // Records are stored by id, so another type with this id would replace the settings.
+  id: id.invalid(SETTINGS_ID),
   householdId: id.allow(null),
   createdBy: id,
   createdAt: instant,

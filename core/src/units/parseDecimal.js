@@ -33,5 +33,5 @@ export function parseDecimal(text, locale) {
   const normalizedText = text.trim().replace(/\s/g, " ");
   const magnitude = parseUnsignedDecimal(normalizedText.replace(/^[-−+]/, ""), locale);
   if (!Number.isFinite(magnitude)) return null;
-  return /^[-−]/.test(normalizedText) ? -magnitude : magnitude;
+  return /^[-−]/.test(normalizedText) && magnitude > 0 ? -magnitude : magnitude;
 }
