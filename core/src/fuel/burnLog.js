@@ -11,18 +11,24 @@ import {
 /**
  * @typedef {import("./events.js").HopperEvent} HopperEvent
  *
- * @typedef {object} BurnLog
+ * @typedef {object} BurnLog The burn rate and its inputs, updated one event at a time.
+ * @property {number} capacityKg
+ * @property {import("./pauseLog.js").PauseLog} pauseLog
  * @property {number | null} rateKgPerDay
  * @property {"readings" | "refills" | null} rateSource
  * @property {HopperEvent | null} lastReading
  * @property {HopperEvent[]} refills The refills after `lastReading`.
+ * @property {number} refilledKg The total of `refills`.
  * @property {HopperEvent[]} initialRefills The refills before the first reading.
  * @property {object[]} readingSpans One span for each pair of consecutive readings, with its
  *   `refills` and `isRefillMissing`.
+ * @property {object} readingWindow The rate window over the usable `readingSpans`.
+ * @property {object} refillWindow The rate window over the usable spans between `refills`.
  */
 
 const MAX_READING_ERROR_SHARE = 0.1;
 const IDLE_RATE_SHARE = 0.25;
+const MAX_UNIFORM_SPAN_DAYS = 42;
 // Bags that are logged one by one are a single refill; the first did not burn within minutes.
 const REFILL_MERGE_INTERVAL_MS = 3_600_000;
 
@@ -35,6 +41,7 @@ export function createBurnLog(capacityKg, pauseLog) {
     rateSource: null,
     lastReading: null,
     refills: [],
+    refilledKg: 0,
     initialRefills: [],
     readingSpans: [],
     readingWindow: createRateWindow(),
@@ -63,28 +70,42 @@ function updateRate(burnLog, rateWindow, endMs, rateSource) {
   burnLog.rateSource = rateSource;
 }
 
-function createReadingSpan({ lastReading, refills, capacityKg }, reading) {
-  let amountKg = lastReading.levelKg - reading.levelKg;
-  for (const refill of refills) amountKg += refill.refillKg;
+function createReadingSpan({ lastReading, refills, refilledKg, capacityKg }, reading) {
+  const amountKg = lastReading.levelKg + refilledKg - reading.levelKg;
   const isRefillMissing = amountKg < -capacityKg * MAX_READING_ERROR_SHARE - AMOUNT_TOLERANCE_KG;
   return { start: lastReading, end: reading, amountKg, refills, isRefillMissing };
+}
+
+/**
+ * The average since September is half of January's rate, and would make alerts late. So a span
+ * that long enters the window at the rate of its latest refills, if that is higher.
+ */
+function adjustSpanForSeason({ refillWindow, pauseLog }, span) {
+  const dayCount = countOperatingDays(span.start, span.end);
+  if (dayCount <= MAX_UNIFORM_SPAN_DAYS) return span;
+  const rateKgPerDay = advanceRateWindow(refillWindow, span.end.timeMs, pauseLog) ?? 0;
+  return { ...span, amountKg: Math.max(span.amountKg, rateKgPerDay * dayCount) };
 }
 
 export function addReading(burnLog, reading) {
   if (burnLog.lastReading) {
     const span = createReadingSpan(burnLog, reading);
     burnLog.readingSpans.push(span);
-    if (!span.isRefillMissing && isUsableSpan(span)) addSpan(burnLog.readingWindow, span);
+    if (!span.isRefillMissing && isUsableSpan(span)) {
+      addSpan(burnLog.readingWindow, adjustSpanForSeason(burnLog, span));
+    }
     updateRate(burnLog, burnLog.readingWindow, reading.timeMs, "readings");
   } else {
     burnLog.initialRefills = burnLog.refills;
   }
   burnLog.lastReading = reading;
   burnLog.refills = [];
-  burnLog.refillWindow = createRateWindow();
+  burnLog.refilledKg = 0;
+  if (burnLog.refillWindow.spans.length > 0) burnLog.refillWindow = createRateWindow();
 }
 
 export function addRefill(burnLog, refill) {
+  burnLog.refilledKg += refill.refillKg;
   const previousRefill = burnLog.refills.at(-1);
   if (previousRefill && refill.timeMs - previousRefill.timeMs < REFILL_MERGE_INTERVAL_MS) {
     previousRefill.refillKg += refill.refillKg;

@@ -2,7 +2,7 @@ import { MS_PER_DAY, toCalendarDate } from "../dates/index.js";
 import { listConsumptionSegments } from "./consumptionSegments.js";
 import { toOperatingMs } from "./pauseLog.js";
 import { advanceRateWindow } from "./rateWindow.js";
-import { buildCurrentTimeline } from "./timeline.js";
+import { buildTimeline, getRecordCutoffMs } from "./timeline.js";
 
 /** Returns the local days from `firstMs` to `lastMs`, with their bounds in operating time. */
 function listDays(pauseLog, firstMs, lastMs) {
@@ -75,5 +75,5 @@ export function listDailyConsumption(timeline, fromMs, untilMs) {
  *   Empty until there are two such records. A paused day is a measured 0.
  */
 export function computeDailyConsumption(dataset, now) {
-  return listDailyConsumption(buildCurrentTimeline(dataset, now), 0, now.getTime());
+  return listDailyConsumption(buildTimeline(dataset, getRecordCutoffMs(now)), 0, now.getTime());
 }

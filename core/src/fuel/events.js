@@ -1,5 +1,3 @@
-import { excludeDeleted } from "../records/index.js";
-
 /**
  * @typedef {object} HopperEvent
  * @property {"reading" | "refill" | "pauseStart" | "pauseEnd"} kind
@@ -15,19 +13,6 @@ import { excludeDeleted } from "../records/index.js";
  */
 
 const KIND_ORDER = ["reading", "refill", "pauseStart", "pauseEnd"];
-
-function createEvent(kind, record, timestamp, refillKg = 0, levelKg = null) {
-  return {
-    kind,
-    record,
-    timeMs: Date.parse(timestamp),
-    refillKg,
-    levelKg,
-    operatingMs: 0,
-    forgottenPauseCount: 0,
-    rateKgPerDay: null,
-  };
-}
 
 function compareSimultaneousEvents(event, otherEvent) {
   const kindDifference = KIND_ORDER.indexOf(event.kind) - KIND_ORDER.indexOf(otherEvent.kind);
@@ -47,17 +32,29 @@ function compareEvents(event, otherEvent) {
 /** @returns {HopperEvent[]} The events up to and including `untilMs`, oldest first. */
 export function listEvents({ readings, refills, boilerPauses }, untilMs) {
   const events = [];
-  for (const reading of excludeDeleted(readings)) {
-    events.push(createEvent("reading", reading, reading.at, 0, reading.level));
-  }
-  for (const refill of excludeDeleted(refills)) {
-    events.push(createEvent("refill", refill, refill.at, refill.amount, refill.levelAfterKg));
-  }
-  for (const pause of excludeDeleted(boilerPauses)) {
+  const addEvent = (kind, record, timestamp, refillKg = 0, levelKg = null) => {
+    const timeMs = Date.parse(timestamp);
+    if (record.deleted || timeMs > untilMs) return;
+    events.push({
+      kind,
+      record,
+      timeMs,
+      refillKg,
+      levelKg,
+      operatingMs: timeMs,
+      forgottenPauseCount: 0,
+      rateKgPerDay: null,
+    });
+  };
+  readings.forEach((reading) => addEvent("reading", reading, reading.at, 0, reading.level));
+  refills.forEach((refill) =>
+    addEvent("refill", refill, refill.at, refill.amount, refill.levelAfterKg),
+  );
+  for (const pause of boilerPauses) {
     // Another device with a slow clock can end a pause before its start.
     if (pause.endedAt && pause.endedAt <= pause.startedAt) continue;
-    events.push(createEvent("pauseStart", pause, pause.startedAt));
-    if (pause.endedAt) events.push(createEvent("pauseEnd", pause, pause.endedAt));
+    addEvent("pauseStart", pause, pause.startedAt);
+    if (pause.endedAt) addEvent("pauseEnd", pause, pause.endedAt);
   }
-  return events.filter((event) => event.timeMs <= untilMs).sort(compareEvents);
+  return events.sort(compareEvents);
 }

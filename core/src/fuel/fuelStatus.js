@@ -1,6 +1,7 @@
 import { MS_PER_DAY } from "../dates/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
 import { computeDaysLeft, createFuelProjection, projectInventoryDays } from "./fuelProjection.js";
+import { hasActivePause } from "./pauseLog.js";
 import { projectLevelKg } from "./timeline.js";
 
 /**
@@ -54,7 +55,7 @@ function getOrderAlert({ orderNowDays, orderSoonDays }, daysLeftBySource, isPaus
 export function projectFuelStatus(projection, date) {
   const { settings, timeline, storageKg } = projection;
   const { rateKgPerDay, rateSource, lastReading, readingSpans } = timeline.burnLog;
-  const isPaused = timeline.pauseLog.activePauses.length > 0;
+  const isPaused = hasActivePause(timeline.pauseLog);
   const hopperLevelKg = projectLevelKg(timeline, date.getTime());
   const hopperDaysLeft = computeDaysLeft(hopperLevelKg, rateKgPerDay);
   const totalKg = storageKg + (hopperLevelKg ?? 0);

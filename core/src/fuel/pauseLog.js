@@ -11,6 +11,10 @@ export function createPauseLog() {
   return { activePauses: [], intervals: [], forgottenCount: 0 };
 }
 
+export function hasActivePause(pauseLog) {
+  return pauseLog.activePauses.length > 0;
+}
+
 /** Converts an instant to operating time: a clock that stops while the boiler is paused. */
 export function toOperatingMs({ intervals }, timeMs) {
   for (let index = intervals.length - 1; index >= 0; index -= 1) {
@@ -21,7 +25,7 @@ export function toOperatingMs({ intervals }, timeMs) {
 }
 
 export function startPause(pauseLog, pause, timeMs) {
-  if (pauseLog.activePauses.length === 0) {
+  if (!hasActivePause(pauseLog)) {
     const operatingMs = toOperatingMs(pauseLog, timeMs);
     pauseLog.intervals.push({ startMs: timeMs, endMs: Infinity, operatingMs });
   }
@@ -30,7 +34,7 @@ export function startPause(pauseLog, pause, timeMs) {
 
 export function endPause(pauseLog, pause, timeMs) {
   pauseLog.activePauses = pauseLog.activePauses.filter((activePause) => activePause !== pause);
-  if (pauseLog.activePauses.length === 0) pauseLog.intervals.at(-1).endMs = timeMs;
+  if (!hasActivePause(pauseLog)) pauseLog.intervals.at(-1).endMs = timeMs;
 }
 
 /** Ends the active pauses that are still open, or that were closed on saving `event`'s record. */

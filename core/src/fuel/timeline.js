@@ -5,6 +5,7 @@ import {
   createPauseLog,
   endForgottenPauses,
   endPause,
+  hasActivePause,
   startPause,
   toOperatingMs,
 } from "./pauseLog.js";
@@ -19,8 +20,9 @@ import {
  * @property {import("./burnLog.js").BurnLog} burnLog
  */
 
-// A record can be slightly newer than `now`: screens refresh `now` once a minute, and the clocks
-// of a household's devices differ.
+/** As far back as the forecast looks. */
+export const RECENT_HISTORY_MS = 3 * 365 * MS_PER_DAY;
+const MIN_RECENT_READING_COUNT = 20;
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 // A reading that only confirms the displayed level, which is rounded, is not a lower one.
 const LEVEL_ROUNDING_KG = 0.5;
@@ -39,7 +41,7 @@ export function projectLevelKg(timeline, timeMs) {
 }
 
 function isPauseEndingEvent(timeline, { kind, timeMs, levelKg }) {
-  if (timeline.pauseLog.activePauses.length === 0) return false;
+  if (!hasActivePause(timeline.pauseLog)) return false;
   if (kind === "refill") return true;
   return levelKg < (projectLevelKg(timeline, timeMs) ?? 0) - LEVEL_ROUNDING_KG;
 }
@@ -65,7 +67,7 @@ function applyFuelEvent(timeline, event) {
 }
 
 /** @returns {Timeline} */
-function buildTimeline(dataset, untilMs) {
+export function buildTimeline(dataset, untilMs) {
   const capacityKg = dataset.settings.hopperCapacity;
   const events = listEvents(dataset, untilMs);
   const pauseLog = createPauseLog();
@@ -79,9 +81,38 @@ function buildTimeline(dataset, untilMs) {
   return timeline;
 }
 
-/** @returns {Timeline} */
-export function buildCurrentTimeline(dataset, now) {
-  return buildTimeline(dataset, now.getTime() + MAX_CLOCK_SKEW_MS);
+function findLastReadingMs(readings) {
+  let lastTimestamp = "";
+  for (const { at, deleted } of readings) {
+    if (!deleted && at > lastTimestamp) lastTimestamp = at;
+  }
+  return lastTimestamp ? Date.parse(lastTimestamp) : 0;
+}
+
+/**
+ * A reading resets the level and the rate looks back 14 days, so old records have no effect once
+ * recent readings give a rate. This skips them, as parsing and sorting them is most of the cost.
+ *
+ * @returns {Timeline}
+ */
+export function buildRecentTimeline(dataset, untilMs) {
+  const endMs = Math.min(untilMs, findLastReadingMs(dataset.readings));
+  const fromTimestamp = new Date(endMs - RECENT_HISTORY_MS).toISOString();
+  const readings = dataset.readings.filter(({ at }) => at >= fromTimestamp);
+  if (readings.length >= MIN_RECENT_READING_COUNT) {
+    const refills = dataset.refills.filter(({ at }) => at >= fromTimestamp);
+    const timeline = buildTimeline({ ...dataset, readings, refills }, untilMs);
+    if (timeline.burnLog.rateKgPerDay !== null) return timeline;
+  }
+  return buildTimeline(dataset, untilMs);
+}
+
+/**
+ * Returns the time of the newest record that counts at `now`. It is slightly later than `now`,
+ * because screens refresh `now` once a minute and the clocks of a household's devices differ.
+ */
+export function getRecordCutoffMs(now) {
+  return now.getTime() + MAX_CLOCK_SKEW_MS;
 }
 
 /**
@@ -91,12 +122,12 @@ export function buildCurrentTimeline(dataset, now) {
  *   none of them is a reading.
  */
 export function computeHopperLevelAt(dataset, date) {
-  return projectLevelKg(buildTimeline(dataset, date.getTime()), date.getTime());
+  return projectLevelKg(buildRecentTimeline(dataset, date.getTime()), date.getTime());
 }
 
 /** Returns the BoilerPause record in effect at `now`, or null. */
 export function findActivePause(dataset, now) {
-  return buildCurrentTimeline(dataset, now).pauseLog.activePauses[0] ?? null;
+  return buildRecentTimeline(dataset, getRecordCutoffMs(now)).pauseLog.activePauses[0] ?? null;
 }
 
 /**
@@ -107,7 +138,7 @@ export function findActivePause(dataset, now) {
  */
 export function findPauseEndedBy(dataset, draft) {
   const event = { kind: draft.type, timeMs: new Date(draft.at).getTime(), levelKg: draft.level };
-  const timeline = buildTimeline(dataset, event.timeMs);
+  const timeline = buildRecentTimeline(dataset, event.timeMs);
   if (!isPauseEndingEvent(timeline, event)) return null;
   return timeline.pauseLog.activePauses.find((pause) => !pause.endedAt) ?? null;
 }

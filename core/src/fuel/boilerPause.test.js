@@ -1,0 +1,118 @@
+import { describe, expect, test } from "vitest";
+import {
+  buildBoilerPause,
+  buildDataset,
+  buildReading,
+  buildRefill,
+  getDayInstant,
+} from "../../test/builders.js";
+import { computeFuelStatus, findActivePause, findPauseEndedBy } from "./index.js";
+
+const MAY_FIRST = 117;
+const OCTOBER_FIRST = 270;
+// 8 kg/day
+const READINGS = [buildReading(MAY_FIRST - 5, 120), buildReading(MAY_FIRST, 80)];
+const OPEN_PAUSE = buildBoilerPause(MAY_FIRST, null);
+const CLOSED_PAUSE = buildBoilerPause(MAY_FIRST, OCTOBER_FIRST);
+
+const computeStatus = (records, dayIndex) =>
+  computeFuelStatus(buildDataset(records), getDayInstant(dayIndex));
+
+describe("a boiler pause", () => {
+  test("burns nothing", () => {
+    expect(computeStatus([...READINGS, CLOSED_PAUSE], OCTOBER_FIRST).hopperLevelKg).toBe(80);
+  });
+
+  test("is followed by burning at the previous rate", () => {
+    expect(computeStatus([...READINGS, CLOSED_PAUSE], OCTOBER_FIRST + 2).hopperLevelKg).toBe(64);
+  });
+
+  test("suppresses the hopper alert", () => {
+    const records = [buildReading(MAY_FIRST, 0), OPEN_PAUSE];
+    expect(computeStatus(records, 200)).toMatchObject({ isPaused: true, hopperAlert: "ok" });
+  });
+
+  test("suppresses isLevelStale", () => {
+    expect(computeStatus([...READINGS, OPEN_PAUSE], 200).isLevelStale).toBe(false);
+  });
+
+  test("is left out of the burn rate", () => {
+    const records = [buildReading(0, 150), buildBoilerPause(2, 12), buildReading(14, 110)];
+    expect(computeStatus(records, 14).burnRateKgPerDay).toBe(10);
+  });
+
+  test("counts once where it overlaps another pause", () => {
+    const records = [...READINGS, CLOSED_PAUSE, buildBoilerPause(200, OCTOBER_FIRST + 1)];
+    expect(computeStatus(records, OCTOBER_FIRST + 2).hopperLevelKg).toBe(72);
+  });
+
+  test("is ignored when endedAt precedes startedAt", () => {
+    const records = [...READINGS, buildBoilerPause(MAY_FIRST, MAY_FIRST - 1)];
+    expect(computeStatus(records, MAY_FIRST + 1).hopperLevelKg).toBe(72);
+  });
+});
+
+describe("a forgotten pause", () => {
+  test.each([
+    ["is still open", null],
+    ["was closed at the lower reading", MAY_FIRST + 8],
+  ])("excludes its span from the burn rate when it %s", (_, endDayIndex) => {
+    const pause = buildBoilerPause(MAY_FIRST + 1, endDayIndex);
+    const records = [...READINGS, pause, buildReading(MAY_FIRST + 8, 10)];
+    expect(computeStatus(records, MAY_FIRST + 8).burnRateKgPerDay).toBe(8);
+  });
+
+  test("excludes the span that contains the refill that ended it", () => {
+    const records = [...READINGS, OPEN_PAUSE, buildRefill(122, 30), buildReading(123, 10)];
+    expect(computeStatus(records, 123).burnRateKgPerDay).toBe(8);
+  });
+
+  test("is followed by burning from the refill that ended it", () => {
+    const records = [...READINGS, OPEN_PAUSE, buildRefill(OCTOBER_FIRST, 30)];
+    expect(computeStatus(records, OCTOBER_FIRST + 1).hopperLevelKg).toBe(102);
+  });
+});
+
+describe("findActivePause", () => {
+  const findPause = (records, dayIndex) =>
+    findActivePause(buildDataset([...READINGS, ...records]), getDayInstant(dayIndex));
+
+  test("returns an open pause", () => {
+    expect(findPause([OPEN_PAUSE], 200)).toBe(OPEN_PAUSE);
+  });
+
+  test("returns null from endedAt on", () => {
+    expect(findPause([CLOSED_PAUSE], OCTOBER_FIRST)).toBeNull();
+  });
+
+  test("returns null for an open pause that a later refill ended", () => {
+    expect(findPause([OPEN_PAUSE, buildRefill(199, 15)], 200)).toBeNull();
+  });
+
+  test("returns a closed pause that contains a refill", () => {
+    expect(findPause([CLOSED_PAUSE, buildRefill(199, 15)], 200)).toBe(CLOSED_PAUSE);
+  });
+});
+
+describe("findPauseEndedBy", () => {
+  const findPause = (pause, draft) => findPauseEndedBy(buildDataset([...READINGS, pause]), draft);
+
+  test.each([
+    ["a refill", buildRefill(200, 15)],
+    ["a lower reading", buildReading(200, 79)],
+  ])("returns the open pause for %s", (_, draft) => {
+    expect(findPause(OPEN_PAUSE, draft)).toBe(OPEN_PAUSE);
+  });
+
+  test.each([
+    ["an equal reading", buildReading(200, 80)],
+    ["a reading that is lower only by rounding", buildReading(200, 79.6)],
+    ["a refill dated before the pause", buildRefill(MAY_FIRST - 1, 15)],
+  ])("returns null for %s", (_, draft) => {
+    expect(findPause(OPEN_PAUSE, draft)).toBeNull();
+  });
+
+  test("returns null for a refill within a closed pause", () => {
+    expect(findPause(CLOSED_PAUSE, buildRefill(200, 15))).toBeNull();
+  });
+});
