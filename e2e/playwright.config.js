@@ -2,7 +2,8 @@ import { defineConfig } from "@playwright/test";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const PREVIEW_PORT = 8090;
+// A preview that already listens on this port is reused.
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
 const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
@@ -23,7 +24,7 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: "en-IE",
     timezoneId: "Europe/Vienna",
@@ -32,13 +33,14 @@ export default defineConfig({
   },
   projects: [
     { name: "flows", testDir: "flows" },
-    { name: "screenshots", testDir: "screenshots", use: { deviceScaleFactor: 2 } },
+    { name: "screenshots", testDir: "screenshots" },
   ],
   webServer: {
-    command: `npx expo start --no-dev --offline --port ${PREVIEW_PORT}`,
+    command: `npx expo export --platform web && npx expo serve --port ${PREVIEW_PORT}`,
+    env: { EXPO_OFFLINE: "1" },
     cwd: "../dev",
     port: PREVIEW_PORT,
     reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
+    timeout: 900_000,
   },
 });
