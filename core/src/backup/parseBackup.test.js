@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test, vi } from "vitest";
 import { buildDataset, buildReading } from "../../test/builders.js";
 import { datasetArbitrary } from "../csv/test/datasetArbitrary.js";

@@ -20,15 +20,7 @@ function summarizeColumn({ index, header, samples }, mapping) {
   return { index, header, field, sampleValues: samples.slice(0, SAMPLE_VALUE_COUNT) };
 }
 
-/**
- * Reads deliveries, refills and readings from CSV text. docs/import-and-backup.md describes the
- * result and its codes.
- *
- * @param options `{ recordType, locale, unit, bagSizeKg, hopperCapacityKg, currency, now }` and
- *   the owner's overrides: `mapping`, and a value for any key of the result's `format`.
- * @returns `{ records, rowErrors, columns, mapping, mappableFields, format, error }`
- */
-export function parseImportCsv(text, options) {
+function* runParseSteps(text, options) {
   const table = readTable(text);
   if (table.error) return buildResult({ error: table.error });
 
@@ -53,7 +45,37 @@ export function parseImportCsv(text, options) {
     return buildResult({ ...columnFields, error: { code: "missingColumns", missingFields } });
   }
   const context = createRowContext(table, columns, mapping, options);
-  return buildResult({ ...columnFields, ...readRecords(table, context), format: context.format });
+  const { records, rowErrors } = yield* readRecords(table, context);
+  return buildResult({ ...columnFields, records, rowErrors, format: context.format });
+}
+
+/**
+ * Reads deliveries, refills and readings from CSV text. docs/import-and-backup.md describes the
+ * result and its codes.
+ *
+ * @param options `{ recordType, locale, unit, bagSizeKg, hopperCapacityKg, currency, now }` and
+ *   the owner's overrides: `mapping`, and a value for any key of the result's `format`.
+ * @returns `{ records, rowErrors, columns, mapping, mappableFields, format, error }`
+ */
+export function parseImportCsv(text, options) {
+  const steps = runParseSteps(text, options);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/**
+ * Resolves to `parseImportCsv`'s result, and awaits `onProgress(fraction)` before each batch of
+ * rows. A screen stays responsive by returning a promise that a timer resolves.
+ */
+export async function parseImportCsvInBatches(text, { onProgress, ...options }) {
+  const steps = runParseSteps(text, options);
+  let step = steps.next();
+  while (!step.done) {
+    await onProgress(step.value);
+    step = steps.next();
+  }
+  return step.value;
 }
 
 /** Returns `mapping` with the column assigned to `field` alone. A null `field` ignores the column. */

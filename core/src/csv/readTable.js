@@ -19,6 +19,14 @@ function normalizeSyntax(text, delimiter) {
   return text.replace(pattern, (_match, quotedCell) => quotedCell ?? "\n");
 }
 
+/** A formatted sheet is saved with up to a million empty rows, which are slow to parse. */
+function trimTrailingEmptyRows(text, delimiter) {
+  const blankCharacters = `${delimiter}\r\n `;
+  let endIndex = text.length;
+  while (endIndex > 0 && blankCharacters.includes(text[endIndex - 1])) endIndex -= 1;
+  return text.slice(0, endIndex);
+}
+
 /** Reads up to `maxRowCount` non-empty rows as `{ rowNumber, cells }`, or up to an `error`. */
 function readRows(text, delimiter, maxRowCount) {
   const rows = [];
@@ -32,7 +40,8 @@ function readRows(text, delimiter, maxRowCount) {
     else if (cells.some(hasContent)) rows.push({ rowNumber, cells });
     if (error || rows.length === maxRowCount) parser.abort();
   };
-  Papa.parse(normalizeSyntax(text, delimiter), { delimiter, newline: "\n", step: collectRow });
+  const csv = normalizeSyntax(trimTrailingEmptyRows(text, delimiter), delimiter);
+  Papa.parse(csv, { delimiter, newline: "\n", step: collectRow });
   return { rows, error };
 }
 

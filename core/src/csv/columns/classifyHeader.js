@@ -1,14 +1,12 @@
 import { findCurrencyToken } from "../cells/currencies.js";
 import { findMeasure, parseUnit } from "../cells/quantityUnits.js";
 import { splitTokens } from "../cells/text.js";
-import { MEANING_BY_WORD, TOKENS_BY_COMPOUND } from "./headerWords.js";
+import { HEADER_REPLACEMENTS, MEANING_BY_WORD } from "./headerWords.js";
 
 const MAX_HEADER_LENGTH = 100;
-const STERLING_PATTERN = /(cost|price|paid)\W+(?:in )?pounds/i;
 const UNKNOWN_WORD_SCORE = -2;
 const SCORE_BY_MEANING = {
   date: 3,
-  total: 2,
   quantity: 1,
   weight: 1,
   delivery: 1,
@@ -19,6 +17,8 @@ const SCORE_BY_MEANING = {
 // A weight outranks a bag count, which depends on the bag size.
 const SCORE_BY_UNIT = { bag: 2, percent: 1, unsupported: -4 };
 const WEIGHT_UNIT_SCORE = 3;
+// "Total cost" is the full price, but "Total bags" may be a running total.
+const TOTAL_SCORE_BY_FIELD = { cost: 2, amount: -1.5 };
 
 const isBagWord = (token) => parseUnit(token) === "bag";
 
@@ -53,7 +53,8 @@ function findField(header) {
   }
   if (hasMeaning("time")) return hasMeaning("exact") ? "exactTime" : "time";
   if (hasMeaning("currency")) return "currency";
-  if (currencyToken || hasMeaning("cost", "price", "unitPrice")) return findMoneyField(header);
+  if (currencyToken || hasMeaning("cost", "price", "unitPrice", "minorUnit"))
+    return findMoneyField(header);
   const textField = ["note", "supplier", "unit", "type", "filledToTop"].find((field) =>
     hasMeaning(field),
   );
@@ -61,8 +62,9 @@ function findField(header) {
   return findQuantityField(header) ?? (hasMeaning("total") ? "cost" : null);
 }
 
-function scoreHeader({ tokens, measure, currencyToken }) {
+function scoreHeader({ tokens, hasMeaning, measure, currencyToken }, field) {
   let score = measure ? (SCORE_BY_UNIT[measure.unit] ?? WEIGHT_UNIT_SCORE) : 0;
+  if (hasMeaning("total")) score += TOTAL_SCORE_BY_FIELD[field] ?? 0;
   for (const token of tokens) {
     const meaning = MEANING_BY_WORD.get(token);
     const isUnknownWord = !meaning && !parseUnit(token) && /^[a-z]{3}/.test(token);
@@ -73,9 +75,11 @@ function scoreHeader({ tokens, measure, currencyToken }) {
 }
 
 function splitHeaderTokens(text) {
-  // In "Cost (pounds)", pounds are the currency.
-  const header = text.trim().slice(0, MAX_HEADER_LENGTH).replace(STERLING_PATTERN, "$1 £");
-  return splitTokens(header).flatMap((token) => TOKENS_BY_COMPOUND.get(token) ?? token);
+  const header = HEADER_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.trim().slice(0, MAX_HEADER_LENGTH),
+  );
+  return splitTokens(header);
 }
 
 /**
@@ -92,12 +96,13 @@ export function classifyHeader(text) {
   const field = findField(header);
   return {
     field,
-    score: scoreHeader(header),
+    score: scoreHeader(header, field),
     measure:
       field === "bagSize" ? findMeasure(tokens.filter((token) => !isBagWord(token))) : measure,
     currencyToken,
     isCount: hasMeaning("count"),
-    isUnitPrice: hasMeaning("unitPrice", "unit", "per"),
+    isUnitPrice: field === "price" && (measure !== null || hasMeaning("unitPrice", "unit", "per")),
+    isInMinorUnits: hasMeaning("minorUnit"),
     mayBeFee: field === "cost" && hasMeaning("delivery") && !hasMeaning("total", "preferred"),
   };
 }

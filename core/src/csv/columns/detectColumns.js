@@ -47,15 +47,21 @@ export function describeColumns({ headers, rows }) {
   });
 }
 
+/** Corrects the field of a money column by the file's other money columns. */
+function resolveField({ field, mayBeFee, isUnitPrice }, columns) {
+  const isGoodsCost = (column) => ["cost", "price"].includes(column.field) && !column.mayBeFee;
+  // Beside another cost, "Delivery cost" is a transport fee.
+  if (mayBeFee && columns.some(isGoodsCost)) return null;
+  // Beside "Price per bag", a bare "Price" is the total.
+  const isTotal = field === "price" && !isUnitPrice && columns.some((column) => column.isUnitPrice);
+  return isTotal ? "cost" : field;
+}
+
 /** Returns `{ [field]: columnIndex }` with the best column of each recognized field. */
 export function detectMapping(columns, recordType) {
   const mapping = {};
-  // Beside another cost or price, "Delivery cost" is the transport fee.
-  const hasOtherCost = columns.some(
-    ({ field, mayBeFee }) => (field === "cost" || field === "price") && !mayBeFee,
-  );
-  for (const { field, score, index, mayBeFee } of columns) {
-    if (mayBeFee && hasOtherCost) continue;
+  for (const { score, index } of columns) {
+    const field = resolveField(columns[index], columns);
     if (field && !(columns[mapping[field]]?.score >= score)) mapping[field] = index;
   }
   if (recordType === "reading" && mapping.type === undefined) {

@@ -28,6 +28,7 @@ export const MEANING_BY_WORD = createWordMap({
   price: "price prices preis kaufpreis pelletpreis bruttopreis nettopreis prix tarif",
   unitPrice: "each unitaire pu einzelpreis stuckpreis stueckpreis",
   per: "/ per pro je par",
+  minorUnit: "ct cts cent cents centimes pence rappen",
   currency: "currency wahrung waehrung devise monnaie",
   supplier: `supplier suppliers vendor seller dealer store shop retailer merchant company lieferant
     handler haendler anbieter verkaufer firma fournisseur vendeur magasin revendeur livreur`,
@@ -46,9 +47,10 @@ export const MEANING_BY_WORD = createWordMap({
     frais remise`,
 });
 
-/** German compounds that contain the unit of a price. */
-export const TOKENS_BY_COMPOUND = new Map([
-  ["tonnenpreis", ["preis", "pro", "tonne"]],
-  ["kilopreis", ["preis", "pro", "kg"]],
-  ["sackpreis", ["preis", "pro", "sack"]],
-]);
+/** Rewrites header phrases whose meaning their separate words do not give. */
+export const HEADER_REPLACEMENTS = [
+  [/(tonnen|kilo|sack)preis/i, "preis pro $1"],
+  [/(cost|price|paid)\W+(?:in )?pounds/i, "$1 £"],
+  [/\(to\.?\)/i, "(tonnen)"],
+  [/\(livres\)/i, "(lb)"],
+];

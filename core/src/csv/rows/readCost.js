@@ -56,7 +56,9 @@ export function readCost(row, quantity, context) {
   const { unit, factor, source } = findPriceMeasure(field, cell, unitLabel, context);
   const bagCount = unit === "bag" ? readBagCount(row, context) : 0;
   const unitCount = bagCount || countPriceUnits(quantity, unit, readSizes(row, context)) / factor;
-  const costMinor = convertToMinorUnits(number.value * unitCount, currency);
+  const cost = number.value * unitCount;
+  const { isInMinorUnits } = context.columns[context.mapping[field]];
+  const costMinor = isInMinorUnits ? Math.round(cost) : convertToMinorUnits(cost, currency);
   if (Number.isNaN(costMinor)) throw new RowError("unknownUnit", field, source);
   if (costMinor > MAX_COST_MINOR) throw new RowError("costTooLarge", field, cell);
   return { costMinor, currency };

@@ -57,6 +57,8 @@ describe("unit prices", () => {
     ["Bags;Price per bag;Total", "10;6.50;80", 8000],
     ["Bags;Price per bag;Total", "10;6.50;", 6500],
     ["Bags;Price;Delivery cost", "10;65;20", 6500],
+    ["Bags;Price;Price per bag", "10;80;6.50", 8000],
+    ["kg;Preis (ct/kg)", "1000;35", 35000],
     ["Bags;Price", "10;65", 6500],
     ["Bags;Price", "10;6.50", 6500],
     ["Tonnes;Price", "4;300", 120000],

@@ -11,6 +11,8 @@ describe("units", () => {
     ["Nombre de sacs", "1,5", 22.5],
     ["Bags (20 kg)", "2", 40],
     ["Menge (t)", "4,2", 4200],
+    ["Menge (to)", "4,2", 4200],
+    ["Bags;Total bags", "2;50", 30],
     ["Tons", "2", 2000],
     ["Short tons", "1", 907.186],
     ["Quantity", "2 bags", 30],

@@ -4,6 +4,7 @@ import { isDataRow, listHeaderFields } from "../columns/findHeader.js";
 import { readRecord } from "./readRecord.js";
 import { captureRowError, getCell } from "./rowAccess.js";
 
+const BATCH_SIZE = 500;
 const MAX_VALUE_LENGTH = 80;
 const SKIPPED_CODES = ["totalRow", "textRow"];
 
@@ -51,15 +52,19 @@ function classifyLayoutRow(row, headerRows, context) {
   return mayHoldLabel && isSummaryWord(row.cells[0]) ? { code: "totalRow" } : null;
 }
 
-/** Reads each data row of a table into `records` or `rowErrors`. */
-export function readRecords({ titleRows, headerRows, rows }, context) {
+/**
+ * Reads each data row of a table. Yields the completed fraction before each batch of rows, and
+ * returns `{ records, rowErrors }`.
+ */
+export function* readRecords({ titleRows, headerRows, rows }, context) {
   const records = [];
   // The header's columns and units do not apply above it, or below a different header.
   const otherTable = { code: "otherTable" };
   const rowErrors = titleRows.filter(isDataRow).map((row) => buildRowError(row, otherTable));
   let isInOtherTable = false;
 
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
+    if (index % BATCH_SIZE === 0) yield index / rows.length;
     const layout = classifyLayoutRow(row, headerRows, context);
     if (layout?.code === "repeatedHeader") {
       isInOtherTable = false;

@@ -4,7 +4,7 @@ import { parseImportCsv, planImport } from "../index.js";
 export const NOW = new Date(2027, 0, 20, 15);
 export const US_OPTIONS = { locale: "en-US", unit: "lb", currency: "USD" };
 
-const DEFAULT_OPTIONS = {
+export const DEFAULT_OPTIONS = {
   recordType: "delivery",
   locale: "en-GB",
   unit: "kg",
