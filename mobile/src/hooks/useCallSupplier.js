@@ -1,8 +1,8 @@
 import { useLocalization } from "../contexts/LocalizationContext.jsx";
 import { useServices } from "../contexts/RuntimeContext.jsx";
-import { useSnackbar } from "../contexts/SnackbarContext.jsx";
 
-const PHONE_NUMBER_PATTERN = /\+?\d(?:[\s().\-/–]*\d){3,}/;
+// A slash or parenthesis within the first 7 digits follows an area code. Later, it ends the number.
+const PHONE_NUMBER_PATTERN = /\+?\d(?:[\s.–\-()/]*\d){4,6}(?:[\s.–-]*\d)*/;
 
 /** Returns the first number in the free-text `phone` as dialable digits, or null if it has none. */
 export function extractPhoneNumber(phone) {
@@ -16,14 +16,14 @@ export const hasPhoneNumber = (supplier) => Boolean(supplier && extractPhoneNumb
 /** Returns `callSupplier(supplier)`, for a supplier that passes hasPhoneNumber. */
 export function useCallSupplier() {
   const { t } = useLocalization();
-  const { links } = useServices();
-  const showSnackbar = useSnackbar();
+  const { dialogs, links } = useServices();
 
   return async function callSupplier({ phone }) {
     try {
       await links.openUrl(`tel:${extractPhoneNumber(phone)}`);
     } catch {
-      showSnackbar(t("errors.callFailed", { phone }));
+      const buttons = [{ label: t("common.close"), style: "cancel" }];
+      await dialogs.showDialog({ title: t("errors.callFailed"), message: phone, buttons });
     }
   };
 }

@@ -24,6 +24,11 @@ export function createDateFormat({ locale, is24Hour, t }) {
     return formatterByStyle[style].format(new Date(calendarDate));
   }
 
+  /** `month` ranges from 1 to 12. */
+  function formatMonth(month) {
+    return formatDate(`2000-${String(month).padStart(2, "0")}-01`, "month");
+  }
+
   function formatTime(date) {
     const wallClock = new Date(Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes()));
     return is24Hour ? wallClock.toISOString().slice(11, 16) : twelveHourFormatter.format(wallClock);
@@ -48,5 +53,12 @@ export function createDateFormat({ locale, is24Hour, t }) {
     return `${formatRelativeDate(toCalendarDate(date), today)}, ${formatTime(date)}`;
   }
 
-  return { formatDate, formatTime, formatShortDate, formatRelativeDate, formatDateTime };
+  return {
+    formatDate,
+    formatMonth,
+    formatTime,
+    formatShortDate,
+    formatRelativeDate,
+    formatDateTime,
+  };
 }

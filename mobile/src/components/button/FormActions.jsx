@@ -5,17 +5,17 @@ import { ErrorBanner } from "../common/ErrorBanner.jsx";
 import { AppButton } from "./AppButton.jsx";
 
 /** Footer for a `form` from useRecordForm: its save error, Delete when editing, and Save. */
-export function FormActions({ form, saveLabel, onDelete = form.deleteRecord }) {
+export function FormActions({ form, saveLabel }) {
   const { t } = useLocalization();
   return (
     <>
       <ErrorBanner message={form.errorMessage} />
       <View style={styles.row}>
-        {onDelete && (
+        {form.deleteRecord && (
           <AppButton
             variant="destructive"
             label={t("common.delete")}
-            onPress={onDelete}
+            onPress={form.deleteRecord}
             style={styles.deleteButton}
           />
         )}

@@ -7,11 +7,12 @@ export function createAlertTimeDate({ preferredAlertHour, preferredAlertMinute }
 }
 
 /** `value` is `{ preferredAlertHour, preferredAlertMinute }`. */
-export function AlertTimeRow({ value, onChange }) {
+export function AlertTimeRow({ value, onChange, isInitiallyOpen }) {
   const { t } = useLocalization();
   return (
     <DateTimeRow
       mode="time"
+      isInitiallyOpen={isInitiallyOpen}
       title={t("fields.alertTime")}
       value={createAlertTimeDate(value)}
       onChange={(date) =>

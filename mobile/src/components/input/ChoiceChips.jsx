@@ -5,10 +5,9 @@ import { AppText } from "../common/AppText.jsx";
 import { Icon } from "../common/Icon.jsx";
 import { Touchable } from "../common/Touchable.jsx";
 
-function Chip({ label, icon, isSelected, onPress }) {
+function Chip({ label, isSelected, isGrid, onPress }) {
   const colors = useColors();
   const foreground = isSelected ? "primary" : "onSurface";
-  const iconName = isSelected ? "check" : icon;
   const colorStyle = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.outline };
@@ -18,9 +17,9 @@ function Chip({ label, icon, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, colorStyle]}
+      style={[styles.chip, isGrid && styles.gridChip, colorStyle]}
     >
-      {iconName && <Icon name={iconName} size={18} color={foreground} />}
+      {isSelected && <Icon name="check" size={18} color={foreground} />}
       <AppText variant="rowTitle" color={foreground} style={styles.label}>
         {label}
       </AppText>
@@ -28,15 +27,15 @@ function Chip({ label, icon, isSelected, onPress }) {
   );
 }
 
-/** A wrapping row of single-choice chips. Each of `options` is `{ value, label, icon? }`. */
-export function ChoiceChips({ options, value, onChange }) {
+/** Single-choice chips for `{ value, label }` options. `isGrid` gives them equal widths. */
+export function ChoiceChips({ options, value, onChange, isGrid }) {
   return (
     <View role="radiogroup" style={styles.group}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           label={option.label}
-          icon={option.icon}
+          isGrid={isGrid}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -57,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  gridChip: { flexGrow: 1, minWidth: 110, justifyContent: "center", paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

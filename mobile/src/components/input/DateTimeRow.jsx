@@ -14,12 +14,22 @@ const MINIMUM_DATE = new Date(MIN_RECORD_YEAR + 1, 0, 1);
  * A row that opens the platform's picker. `mode` is "date", "time" or "datetime".
  * `value` is a Date, or null to show `emptyLabel`. `isPastOnly` disables future dates.
  */
-export function DateTimeRow({ title, icon, mode, value, emptyLabel, isPastOnly, onChange, error }) {
+export function DateTimeRow({
+  title,
+  icon,
+  mode,
+  value,
+  emptyLabel,
+  isPastOnly,
+  isInitiallyOpen = false,
+  onChange,
+  error,
+}) {
   const { DateTimePicker } = useServices();
   const { dateLocale, is24Hour, formatRelativeDate, formatTime, formatDateTime } =
     useLocalization();
   const now = useNow();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
 
   function formatValue() {
     const today = toCalendarDate(now);

@@ -1,13 +1,13 @@
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
-import { ListSection } from "../list/ListSection.jsx";
 import { OptionRow } from "../list/OptionRow.jsx";
+import { RowGroup } from "../list/RowGroup.jsx";
 
 const ICON_BY_UNIT = { kg: "weight-kilogram", lb: "weight-pound" };
 
-export function UnitOptions({ value, onChange, footnote }) {
+export function UnitOptions({ value, onChange }) {
   const { t } = useLocalization();
   return (
-    <ListSection footnote={footnote}>
+    <RowGroup role="radiogroup">
       {Object.entries(ICON_BY_UNIT).map(([unit, icon]) => (
         <OptionRow
           key={unit}
@@ -18,6 +18,6 @@ export function UnitOptions({ value, onChange, footnote }) {
           onPress={() => onChange(unit)}
         />
       ))}
-    </ListSection>
+    </RowGroup>
   );
 }

@@ -1,1 +1,3 @@
-export const SERVICE_ROUTES = [];
+import { ReminderSheet } from "../../screens/service/ReminderSheet.jsx";
+
+export const SERVICE_ROUTES = [{ name: "Reminder", component: ReminderSheet, isSheet: true }];

@@ -1,9 +1,4 @@
-import {
-  excludeDeleted,
-  getSeason,
-  sortNewestFirst,
-  toCalendarDate,
-} from "@hopperwise/core";
+import { excludeDeleted, getSeason, sortNewestFirst, toCalendarDate } from "@hopperwise/core";
 import { startOfMonth } from "date-fns/startOfMonth";
 
 /**

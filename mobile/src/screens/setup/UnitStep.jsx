@@ -1,4 +1,5 @@
 import { UnitOptions } from "../../components/input/UnitOptions.jsx";
+import { ListSection } from "../../components/list/ListSection.jsx";
 import { useServices } from "../../contexts/RuntimeContext.jsx";
 import { getDefaultBagSizeKg } from "../../localization/regionalDefaults.js";
 import { SetupStep } from "./SetupStep.jsx";
@@ -16,7 +17,9 @@ export function UnitStep({ wizard }) {
 
   return (
     <SetupStep name="unit" wizard={wizard} form={form}>
-      <UnitOptions {...form.getFieldProps("unit")} />
+      <ListSection>
+        <UnitOptions {...form.getFieldProps("unit")} />
+      </ListSection>
     </SetupStep>
   );
 }
