@@ -16,7 +16,7 @@ const HEATING_BELOW_C = 15;
 const HOT_WATER_DEGREE_DAYS = 1;
 
 /** Returns a seeded generator of numbers in [0, 1): a linear congruential generator. */
-export function createRandom(seed) {
+function createRandom(seed) {
   let state = Math.imul(seed, 2_654_435_761);
   return () => {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;

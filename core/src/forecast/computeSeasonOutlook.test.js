@@ -188,6 +188,11 @@ describe("computeSeasonOutlook inventory series", () => {
     expect(markers).toMatchObject([{ date: getDayDate(-8), deliveredKg: 450 }]);
   });
 
+  test("ends at the current total when refills precede their delivery", () => {
+    const outlook = computeOutlook({ storageKg: -300, records: [buildDelivery(-1, 900)] });
+    expect(getPastTotalKg(outlook, 0)).toBe(750);
+  });
+
   test("keeps the totals before a storage count", () => {
     const outlook = computeOutlook({ records: [buildStorageCount(-7, 400)] });
     expect(getPastTotalKg(outlook, -8)).toBeCloseTo(getPastTotalKg(computeOutlook(), -8));

@@ -3,69 +3,56 @@ import { computeStorageKg } from "../fuel/index.js";
 import { excludeDeleted } from "../records/index.js";
 import { RANGE_FACTOR } from "./projectConsumption.js";
 
-const sumRecordAmounts = (records) => records.reduce((totalKg, { amount }) => totalKg + amount, 0);
-
-function computeStorageBefore(dataset, startDate, startAt) {
-  return computeStorageKg({
-    settings: dataset.settings,
-    deliveries: dataset.deliveries.filter(({ date }) => date < startDate),
-    refills: dataset.refills.filter(({ at }) => at < startAt),
-    storageCounts: dataset.storageCounts.filter(({ date }) => date < startDate),
-  });
+function sumAmountsByDate(records, getDate) {
+  const totalKgByDate = new Map();
+  for (const record of excludeDeleted(records)) {
+    const date = getDate(record);
+    totalKgByDate.set(date, (totalKgByDate.get(date) ?? 0) + record.amount);
+  }
+  return totalKgByDate;
 }
 
-/** Returns `{ storageKg, deliveredKg, refilledKg }` at the end of each of the consecutive `dates`. */
-function listStorageDays(dataset, dates) {
-  const startAt = parseCalendarDate(dates[0]).toISOString();
-  const recordsByDate = new Map(
-    dates.map((date) => [date, { deliveries: [], refills: [], storageCounts: [] }]),
-  );
-  for (const delivery of excludeDeleted(dataset.deliveries)) {
-    recordsByDate.get(delivery.date)?.deliveries.push(delivery);
-  }
-  for (const count of dataset.storageCounts)
-    recordsByDate.get(count.date)?.storageCounts.push(count);
-  for (const refill of excludeDeleted(dataset.refills.filter(({ at }) => at >= startAt))) {
-    recordsByDate.get(toCalendarDate(new Date(refill.at)))?.refills.push(refill);
-  }
-
-  let storageKg = computeStorageBefore(dataset, dates[0], startAt);
-  return [...recordsByDate.values()].map((records) => {
-    storageKg = computeStorageKg({ settings: { startingInventoryKg: storageKg }, ...records });
-    return {
-      storageKg,
-      deliveredKg: sumRecordAmounts(records.deliveries),
-      refilledKg: sumRecordAmounts(records.refills),
-    };
+function computeStorageBefore(dataset, calendarDate) {
+  const midnightTimestamp = parseCalendarDate(calendarDate).toISOString();
+  return computeStorageKg({
+    settings: dataset.settings,
+    deliveries: dataset.deliveries.filter(({ date }) => date < calendarDate),
+    refills: dataset.refills.filter(({ at }) => at < midnightTimestamp),
+    storageCounts: dataset.storageCounts.filter(({ date }) => date < calendarDate),
   });
 }
 
 /**
  * Returns `[{ date, totalKg, deliveredKg, isEstimated }]` at the end of each date of
- * `dailyConsumption`. `finalLevelKg` is the hopper level after its last entry.
+ * `dailyConsumption`. It undoes one day at a time, so the last point equals `finalTotalKg`.
  */
-function listPastInventory(dataset, dailyConsumption, finalLevelKg) {
+function listPastInventory(dataset, dailyConsumption, finalTotalKg) {
   if (dailyConsumption.length === 0) return [];
-  const storageDays = listStorageDays(
-    dataset,
-    dailyConsumption.map(({ date }) => date),
-  );
+  const startTimestamp = parseCalendarDate(dailyConsumption[0].date).toISOString();
+  const refills = dataset.refills.filter(({ at }) => at >= startTimestamp);
+  const refilledKgByDate = sumAmountsByDate(refills, ({ at }) => toCalendarDate(new Date(at)));
+  const deliveredKgByDate = sumAmountsByDate(dataset.deliveries, ({ date }) => date);
+  const countDates = new Set(excludeDeleted(dataset.storageCounts).map(({ date }) => date));
+
   const points = [];
-  let levelKg = finalLevelKg;
-  // The hopper level is derived backwards, so that the last point equals the current total.
-  for (let index = dailyConsumption.length - 1; index >= 0; index -= 1) {
-    const { date, amountKg, isEstimated } = dailyConsumption[index];
-    const { storageKg, deliveredKg, refilledKg } = storageDays[index];
-    points.push({ date, totalKg: storageKg + levelKg, deliveredKg, isEstimated });
+  let storageKg = computeStorageKg(dataset);
+  let levelKg = finalTotalKg - storageKg;
+  for (const { date, amountKg, isEstimated } of [...dailyConsumption].reverse()) {
+    const deliveredKg = deliveredKgByDate.get(date) ?? 0;
+    const refilledKg = refilledKgByDate.get(date) ?? 0;
+    points.push({ date, totalKg: Math.max(0, storageKg) + levelKg, deliveredKg, isEstimated });
     levelKg = Math.min(
       dataset.settings.hopperCapacity,
       Math.max(0, levelKg + amountKg - refilledKg),
     );
+    storageKg = countDates.has(date)
+      ? computeStorageBefore(dataset, date)
+      : storageKg + refilledKg - deliveredKg;
   }
   return points.reverse();
 }
 
-/** Returns the inventory at the start of each day, until the season ends or the whole range is 0. */
+/** Returns the inventory at the start of each day, until the season ends or `maxKg` is 0. */
 function listProjectedInventory({
   consumption,
   inventoryKg,
@@ -90,8 +77,8 @@ function listProjectedInventory({
 export function buildInventorySeries(dataset, dailyConsumption, forecast, today) {
   const season = getSeason(today, dataset.settings.seasonStartMonth);
   const isInSeason = ({ date }) => date >= season.startDate;
-  const levelKg = forecast.inventoryKg - computeStorageKg(dataset);
-  const recordedPoints = listPastInventory(dataset, dailyConsumption.filter(isInSeason), levelKg);
+  const seasonDays = dailyConsumption.filter(isInSeason);
+  const recordedPoints = listPastInventory(dataset, seasonDays, forecast.inventoryKg);
   const projectedPoints = listProjectedInventory(forecast);
   const pointsSinceLastRecord = projectedPoints
     .slice(1, forecast.todayIndex + 1)

@@ -5,7 +5,7 @@ export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_YEAR = 52;
 export const MAX_HISTORY_DAYS = 3 * WEEKS_PER_YEAR * DAYS_PER_WEEK;
 
-/** A cold week below this share of its expected consumption is a logging gap or an absence. */
+/** A cold week below this share of its usual consumption counts as a logging gap or absence. */
 const IDLE_WEEK_SHARE = 0.5;
 
 export function sumWeeks(weeks, getValue) {

@@ -1,13 +1,26 @@
-import { addCalendarDays, getSeason, toCalendarDate } from "../dates/index.js";
-import { computeDailyConsumption } from "../fuel/index.js";
+import { addCalendarDays, getSeason, parseCalendarDate, toCalendarDate } from "../dates/index.js";
+import { listDailyConsumption } from "../fuel/dailyConsumption.js";
+import { buildRecentTimeline, getRecordCutoffMs } from "../fuel/timeline.js";
 import { excludeDeleted } from "../records/index.js";
 import { sumCostsByCurrency } from "../units/index.js";
-import { compareWithLastYear, listRollingRates, sumAmounts } from "./consumptionStatistics.js";
+import {
+  compareWithLastYear,
+  COMPARISON_OFFSET_DAYS,
+  listRollingRates,
+  sumAmounts,
+} from "./consumptionStatistics.js";
 import { listPriceSeries } from "./prices.js";
 
 export const TREND_RANGES = ["30d", "90d", "season"];
 
 const DAY_COUNT_BY_RANGE = { "30d": 30, "90d": 90 };
+
+/** Returns the daily consumption from the day before last year's `startDate` until `now`. */
+function listDaysSinceLastYear(dataset, startDate, now) {
+  const firstDate = addCalendarDays(startDate, -COMPARISON_OFFSET_DAYS - 1);
+  const timeline = buildRecentTimeline(dataset, getRecordCutoffMs(now));
+  return listDailyConsumption(timeline, parseCalendarDate(firstDate).getTime(), now.getTime());
+}
 
 function computeSeasonSpend(deliveries, season) {
   const seasonDeliveries = excludeDeleted(deliveries).filter(
@@ -32,9 +45,9 @@ export function computeTrends(dataset, now, range) {
   const startDate =
     range === "season" ? season.startDate : addCalendarDays(today, 1 - DAY_COUNT_BY_RANGE[range]);
 
-  const allDays = computeDailyConsumption(dataset, now);
+  const allDays = listDaysSinceLastYear(dataset, startDate, now);
   const dailyConsumption = allDays.filter(({ date }) => date >= startDate);
-  // The first date and today cover part of a day, and would lower a mean.
+  // The first date and today can cover part of a day, and would lower a mean.
   const completeDays = allDays.slice(1).filter(({ date }) => date < today);
   return {
     startDate,

@@ -2,7 +2,7 @@ import { countCalendarDays } from "../dates/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
 
 const ROLLING_WINDOW_DAYS = 7;
-const COMPARISON_OFFSET_DAYS = 365;
+export const COMPARISON_OFFSET_DAYS = 365;
 /** Leaves room in a 30-day period for the estimated days after a weekly reading. */
 const MIN_COMPARED_SHARE = 0.7;
 
