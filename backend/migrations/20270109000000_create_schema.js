@@ -66,18 +66,29 @@ export async function up(database) {
     );
 
     CREATE TABLE records (
-      household_id uuid NOT NULL REFERENCES households ON DELETE CASCADE,
+      household_id uuid NOT NULL,
       id text COLLATE "C" NOT NULL,
       revision integer NOT NULL,
       data jsonb NOT NULL,
       PRIMARY KEY (household_id, id),
       UNIQUE (household_id, revision)
     );
+
+    -- Replaces a cascading foreign key, whose check per row is a third of a batch insert's time.
+    -- The check is redundant, because every writer holds the household's row lock.
+    CREATE FUNCTION delete_household_records() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      DELETE FROM records WHERE household_id = OLD.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER delete_household_records AFTER DELETE ON households
+      FOR EACH ROW EXECUTE FUNCTION delete_household_records();
   `);
 }
 
 export async function down(database) {
   await database.raw(`
-    DROP TABLE records, past_revisions, invites, members, households, sessions, login_codes, users
+    DROP TABLE records, past_revisions, invites, members, households, sessions, login_codes, users;
+    DROP FUNCTION delete_household_records;
   `);
 }

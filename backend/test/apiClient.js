@@ -72,6 +72,10 @@ export async function createMember(backend, owner) {
   return user;
 }
 
+export function removeMember(owner, member) {
+  return owner.client.delete(`${owner.householdPath}/members/${member.id}`);
+}
+
 export async function getHousehold(user) {
   const { body } = await user.client.get("/me").expect(200);
   return body.household;

@@ -1,3 +1,11 @@
+function queryMember(database, householdId, userId) {
+  return database("members").where({ household_id: householdId, user_id: userId });
+}
+
+export async function isMember(database, householdId, userId) {
+  return (await queryMember(database, householdId, userId).first("role")) !== undefined;
+}
+
 /** Returns false if the user already belongs to a household. */
 export async function insertMember(database, { householdId, userId, role, now }) {
   const { rowCount } = await database("members")
@@ -9,8 +17,5 @@ export async function insertMember(database, { householdId, userId, role, now })
 
 /** Returns false if the user is not a member of the household. */
 export async function deleteMember(database, householdId, userId) {
-  const rowCount = await database("members")
-    .where({ household_id: householdId, user_id: userId })
-    .delete();
-  return rowCount === 1;
+  return (await queryMember(database, householdId, userId).delete()) === 1;
 }

@@ -1,14 +1,21 @@
-const UPSERT_RECORDS_SQL = `
+const INSERT_RECORDS_SQL = `
   INSERT INTO records (household_id, id, revision, data)
   SELECT :householdId, data ->> 'id', :baseRevision + position, data
-  FROM jsonb_array_elements(:records) WITH ORDINALITY AS batch (data, position)
-  ON CONFLICT (household_id, id) DO UPDATE SET revision = excluded.revision, data = excluded.data`;
+  FROM jsonb_array_elements(:records) WITH ORDINALITY AS batch (data, position)`;
 
-export function listRecordsByIds(database, householdId, recordIds) {
+function queryStoredVersions(database, householdId, records) {
+  const recordIds = records.map((record) => record.id);
   return database("records")
     .where({ household_id: householdId })
-    .whereRaw("id = ANY(?)", [recordIds])
-    .pluck("data");
+    .whereRaw("id = ANY(?)", [recordIds]);
+}
+
+export function listStoredVersions(database, householdId, records) {
+  return queryStoredVersions(database, householdId, records).pluck("data");
+}
+
+export function deleteStoredVersions(transaction, householdId, records) {
+  return queryStoredVersions(transaction, householdId, records).delete();
 }
 
 /** Returns `{ revision, data }` rows with afterRevision < revision <= maxRevision, oldest first. */
@@ -25,9 +32,9 @@ export function listRecordsByRevision(
     .select("revision", "data");
 }
 
-/** Gives `records`, whose ids must be distinct, the revisions that follow `household.revision`. */
-export function upsertRecords(transaction, household, records) {
-  return transaction.raw(UPSERT_RECORDS_SQL, {
+/** Gives `records` the revisions that follow `household.revision`. */
+export function insertRecords(transaction, household, records) {
+  return transaction.raw(INSERT_RECORDS_SQL, {
     householdId: household.id,
     baseRevision: household.revision,
     records: JSON.stringify(records),

@@ -13,12 +13,19 @@ function buildRejection(change, { code, message }, storedRecord = null) {
   return { id, changeId, code, message, record: storedRecord };
 }
 
+export function findChangeError(change) {
+  const message = findRecordError(change);
+  if (message) return message;
+  // JSON.parse can create this own key, which joi treats as the prototype instead of refusing it.
+  return Object.hasOwn(change, "__proto__") ? '"__proto__" is not allowed' : null;
+}
+
 /** Splits arbitrary JSON values into valid records and rejections. */
 export function validateChanges(changes) {
   const records = [];
   const invalidChanges = [];
   for (const change of changes) {
-    const message = findRecordError(change);
+    const message = findChangeError(change);
     if (message) invalidChanges.push(buildRejection(change, { code: "invalidRecord", message }));
     else records.push(change);
   }
@@ -48,8 +55,8 @@ function findWriteViolation(record, { role, isStored, exceedsRecordLimit }) {
  * Decides the outcome of each pushed record. Versions are compared here, not in SQL, so that the
  * order is the devices' order under any database collation.
  *
- * Returns the records to store (one per id), the stored versions that are newer than the pushed
- * ones, the rejections, and the household's record count after the write.
+ * Returns the records to store (one per id), the stored versions that they replace, the stored
+ * versions that are newer than the pushed ones, the rejections, and the resulting record count.
  */
 export function planChanges({ records, storedRecords, role, recordCount }) {
   const storedById = new Map(storedRecords.map((record) => [record.id, record]));
@@ -81,6 +88,7 @@ export function planChanges({ records, storedRecords, role, recordCount }) {
 
   return {
     acceptedRecords: [...acceptedById.values()],
+    replacedRecords: storedRecords.filter(({ id }) => acceptedById.has(id)),
     newerRecords: [...newerById.values()].filter(({ id }) => !acceptedById.has(id)),
     rejectedChanges,
     recordCount: nextRecordCount,

@@ -1,31 +1,34 @@
 import { HttpError } from "../errors/HttpError.js";
 import { findHouseholdState, lockHouseholdState } from "../repositories/householdRepository.js";
-import { insertMember } from "../repositories/memberRepository.js";
+import { insertMember, isMember } from "../repositories/memberRepository.js";
 
 const SNAPSHOT_OPTIONS = { isolationLevel: "repeatable read", readOnly: true };
 
-// The household can be deleted between the session lookup and the transaction.
-function requireHousehold(household) {
-  if (!household) throw new HttpError("notMember", "The household has been deleted");
-  return household;
+// The membership can end after the session lookup, while the request uploads or awaits the lock.
+async function assertStillMember(transaction, { userId, household }) {
+  if (!(await isMember(transaction, household.id, userId))) {
+    throw new HttpError("notMember", "The user is no longer a member of this household");
+  }
 }
 
 /**
  * Calls `callback(transaction, household)` while holding the household's row lock. Writers take
  * this lock before any other, so they commit in revision order and do not deadlock.
  */
-export function runWithHouseholdLock(database, householdId, callback) {
+export function runWithHouseholdLock(database, session, callback) {
   return database.transaction(async (transaction) => {
-    const household = await lockHouseholdState(transaction, householdId);
-    return callback(transaction, requireHousehold(household));
+    const household = await lockHouseholdState(transaction, session.household.id);
+    await assertStillMember(transaction, session);
+    return callback(transaction, household);
   });
 }
 
 /** Calls `callback(transaction, household)` on one read-only snapshot, without blocking writers. */
-export function runWithHouseholdSnapshot(database, householdId, callback) {
+export function runWithHouseholdSnapshot(database, session, callback) {
   return database.transaction(async (transaction) => {
-    const household = await findHouseholdState(transaction, householdId);
-    return callback(transaction, requireHousehold(household));
+    const household = await findHouseholdState(transaction, session.household.id);
+    await assertStillMember(transaction, session);
+    return callback(transaction, household);
   }, SNAPSHOT_OPTIONS);
 }
 

@@ -1,4 +1,3 @@
-import { findRecordError } from "@hopperwise/core";
 import { HttpError } from "../errors/HttpError.js";
 import {
   deleteHouseholdById,
@@ -7,14 +6,14 @@ import {
 } from "../repositories/householdRepository.js";
 import { deleteUnusedInvites, findNewestUsableInvite } from "../repositories/inviteRepository.js";
 import { deleteMember } from "../repositories/memberRepository.js";
-import { validateChanges } from "./changeRules.js";
+import { findChangeError, validateChanges } from "./changeRules.js";
 import { addMember, runWithHouseholdLock, runWithHouseholdSnapshot } from "./householdAccess.js";
 import { issueInvite } from "./inviteService.js";
 import { pushRecords } from "./syncService.js";
 
 // A device that joins replaces its data with the household's, which is unusable without settings.
 function assertSettingsFirst([firstChange]) {
-  const reason = firstChange?.type === "settings" ? findRecordError(firstChange) : "none found";
+  const reason = firstChange?.type === "settings" ? findChangeError(firstChange) : "none found";
   if (reason) {
     throw new HttpError("invalidRequest", `changes[0] must be a valid settings record: ${reason}`);
   }
@@ -36,8 +35,9 @@ export async function createHousehold({ database, clock }, { userId }, { changes
   });
 }
 
-export function getHousehold({ database, clock }, { userId, role, household }) {
-  return runWithHouseholdSnapshot(database, household.id, async (transaction) => {
+export function getHousehold({ database, clock }, session) {
+  const { userId, role, household } = session;
+  return runWithHouseholdSnapshot(database, session, async (transaction) => {
     const invite =
       role === "owner" && (await findNewestUsableInvite(transaction, household.id, clock.getNow()));
     return { household: await findHouseholdOfUser(transaction, userId), invite: invite || null };
@@ -57,9 +57,10 @@ export async function leaveHousehold({ database }, { userId, role, household }) 
   await deleteMember(database, household.id, userId);
 }
 
-export async function removeMember({ database }, { userId, household }, memberUserId) {
+export async function removeMember({ database }, session, memberUserId) {
+  const { userId, household } = session;
   if (memberUserId === userId) throw createOwnerCannotLeaveError();
-  await runWithHouseholdLock(database, household.id, async (transaction) => {
+  await runWithHouseholdLock(database, session, async (transaction) => {
     if (!(await deleteMember(transaction, household.id, memberUserId))) {
       throw new HttpError("notFound", `userId ${memberUserId} is not a member of this household`);
     }

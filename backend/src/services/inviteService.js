@@ -25,9 +25,9 @@ export async function issueInvite(transaction, householdId, now) {
   return invite;
 }
 
-export function createInvite({ database, clock }, { household }) {
-  return runWithHouseholdLock(database, household.id, (transaction) =>
-    issueInvite(transaction, household.id, clock.getNow()),
+export function createInvite({ database, clock }, session) {
+  return runWithHouseholdLock(database, session, (transaction) =>
+    issueInvite(transaction, session.household.id, clock.getNow()),
   );
 }
 

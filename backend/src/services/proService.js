@@ -48,7 +48,8 @@ async function attachExclusively(transaction, householdId, subscription) {
   }
 }
 
-export async function activatePro(dependencies, { userId, household }, { store, receipt }) {
+export async function activatePro(dependencies, session, { store, receipt }) {
+  const { userId, household } = session;
   const { database, clock, receiptVerifier } = dependencies;
   const purchase = await receiptVerifier.verifyReceipt({ store, receipt });
   const status = computeProStatus(purchase, clock.getNow());
@@ -58,7 +59,7 @@ export async function activatePro(dependencies, { userId, household }, { store, 
   await assertPurchaseOwner(database, { store, accountId: purchase.accountId, userId });
 
   const subscription = { store, purchaseId: purchase.purchaseId };
-  return runWithHouseholdLock(database, household.id, async (transaction) => {
+  return runWithHouseholdLock(database, session, async (transaction) => {
     if (purchase.replacedPurchaseId) {
       await detachSubscription(transaction, { store, purchaseId: purchase.replacedPurchaseId });
     }

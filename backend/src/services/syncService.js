@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 import { SYNC_BATCH_SIZE } from "@hopperwise/core";
 import { HttpError } from "../errors/HttpError.js";
 import {
-  listRecordsByIds,
+  deleteStoredVersions,
+  insertRecords,
   listRecordsByRevision,
-  upsertRecords,
+  listStoredVersions,
 } from "../repositories/recordRepository.js";
 import { advanceRevision, hasPastRevision } from "../repositories/revisionRepository.js";
 import { planChanges, validateChanges } from "./changeRules.js";
@@ -29,10 +30,9 @@ async function isKnownCursor(transaction, household, cursor) {
 
 /** Stores valid `records`. The caller must hold the household's row lock unless there are none. */
 export async function pushRecords(transaction, household, { records, role }) {
-  const recordIds = records.map((record) => record.id);
-  const { acceptedRecords, recordCount, ...outcome } = planChanges({
+  const { acceptedRecords, replacedRecords, recordCount, ...outcome } = planChanges({
     records: records.map((record) => ({ ...record, householdId: household.id })),
-    storedRecords: await listRecordsByIds(transaction, household.id, recordIds),
+    storedRecords: await listStoredVersions(transaction, household.id, records),
     role,
     recordCount: household.recordCount,
   });
@@ -40,7 +40,9 @@ export async function pushRecords(transaction, household, { records, role }) {
 
   const revision = household.revision + acceptedRecords.length;
   const nextHousehold = { ...household, revision, revisionToken: randomUUID(), recordCount };
-  await upsertRecords(transaction, household, acceptedRecords);
+  // Faster than ON CONFLICT, which probes the index again for every new record.
+  await deleteStoredVersions(transaction, household.id, replacedRecords);
+  await insertRecords(transaction, household, acceptedRecords);
   await advanceRevision(transaction, household, nextHousehold);
   return { ...outcome, nextHousehold };
 }
@@ -74,7 +76,7 @@ export async function syncRecords({ database }, session, { since, changes }) {
   for (const record of records) assertSameHousehold(record, session.household);
 
   const runTransaction = records.length > 0 ? runWithHouseholdLock : runWithHouseholdSnapshot;
-  return runTransaction(database, session.household.id, async (transaction, household) => {
+  return runTransaction(database, session, async (transaction, household) => {
     const resetRequired = cursor !== null && !(await isKnownCursor(transaction, household, cursor));
     const afterRevision = cursor === null || resetRequired ? 0 : cursor.pulledRevision;
     const push = await pushRecords(transaction, household, { records, role: session.role });

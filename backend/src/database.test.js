@@ -1,0 +1,78 @@
+import { buildReading } from "@hopperwise/core/test/builders.js";
+import { expect, onTestFinished, test } from "vitest";
+import { runAdminStatement } from "../../dev/backend/localDatabase.js";
+import {
+  createAnonymousClient,
+  createOwner,
+  formatOutcome,
+  postSync,
+  pullAllPages,
+  syncRecords,
+} from "../test/apiClient.js";
+import { listBlockedProcessIds, lockTable, waitForBlockedQueries } from "../test/concurrency.js";
+import { listIds } from "../test/records.js";
+import { startFailingServer, startInstance } from "../test/servers.js";
+import { setUpTestBackend } from "../test/setUpTestBackend.js";
+import { createDatabase } from "./database.js";
+
+const TERMINATION_TIMEOUT_MS = 20_000;
+
+const backend = setUpTestBackend();
+
+const getHealth = (instance) => createAnonymousClient(instance).get("/health");
+
+/** Terminates the connection of a push after it has written its records, before it commits. */
+async function interruptPush(owner, changes) {
+  const tableLock = await lockTable(backend, "past_revisions");
+  const pendingResponse = Promise.resolve(postSync(owner, { changes }));
+  await waitForBlockedQueries(backend, 1);
+  await backend.database.raw(
+    "SELECT pg_terminate_backend(?)",
+    await listBlockedProcessIds(backend),
+  );
+  const response = await pendingResponse;
+  await tableLock.commit();
+  return response;
+}
+
+test("GET /health returns 200 while the database answers", async () => {
+  expect((await getHealth(backend).expect(200)).body).toEqual({ status: "ok" });
+});
+
+test("GET /health returns serviceUnavailable while the database is down", async () => {
+  const databaseUrl = `postgres://user@${await startFailingServer()}/hopperwise`;
+  const database = createDatabase({ databaseUrl, logger: backend.logger });
+  onTestFinished(() => database.destroy());
+  const response = await getHealth(await startInstance(backend, { database }));
+  expect(formatOutcome(response)).toBe("503 serviceUnavailable");
+});
+
+test("sync recovers after every pooled connection is terminated", async () => {
+  const owner = await createOwner(backend);
+  await runAdminStatement(
+    "SELECT pg_terminate_backend(pid, ?) FROM pg_stat_activity WHERE datname = ?",
+    [TERMINATION_TIMEOUT_MS, new URL(backend.databaseUrl).pathname.slice(1)],
+  );
+  expect(formatOutcome(await postSync(owner, { changes: [buildReading(0, 50)] }))).toBe("200");
+});
+
+test("a push that loses its connection returns serviceUnavailable and stores nothing", async () => {
+  const owner = await createOwner(backend);
+  const response = await interruptPush(owner, [buildReading(0, 50)]);
+  expect(formatOutcome(response)).toBe("503 serviceUnavailable");
+  expect((await pullAllPages(owner)).records).toEqual([owner.settings]);
+});
+
+test("a push that lost its connection succeeds when it is repeated", async () => {
+  const owner = await createOwner(backend);
+  const changes = [buildReading(0, 50)];
+  await interruptPush(owner, changes);
+  await syncRecords(owner, { changes });
+  expect(listIds((await pullAllPages(owner)).records)).toEqual(["settings", changes[0].id]);
+});
+
+test("migrations can be rolled back and applied again", async () => {
+  await backend.database.migrate.rollback(undefined, true);
+  await backend.database.migrate.latest();
+  expect(formatOutcome(await postSync(await createOwner(backend)))).toBe("200");
+});
