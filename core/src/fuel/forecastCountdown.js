@@ -4,7 +4,7 @@ import { forecastDaysUntilEmpty } from "../forecast/forecastDaysUntilEmpty.js";
 import { projectConsumption } from "../forecast/projectConsumption.js";
 import { listDailyConsumption } from "./dailyConsumption.js";
 import { hasActivePause } from "./pauseLog.js";
-import { RECENT_HISTORY_MS } from "./timeline.js";
+import { RECENT_HISTORY_MS } from "./recentRecords.js";
 
 function countDaysSince(startDate, date) {
   return Math.max(0, countCalendarDays(startDate, toCalendarDate(date)));

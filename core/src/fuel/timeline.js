@@ -9,6 +9,7 @@ import {
   startPause,
   toOperatingMs,
 } from "./pauseLog.js";
+import { selectRecentRecords } from "./recentRecords.js";
 
 /**
  * @typedef {object} Timeline The state after one pass over the sorted events.
@@ -20,9 +21,6 @@ import {
  * @property {import("./burnLog.js").BurnLog} burnLog
  */
 
-/** As far back as the forecast looks. */
-export const RECENT_HISTORY_MS = 3 * 365 * MS_PER_DAY;
-const MIN_RECENT_READING_COUNT = 20;
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 // A reading that only confirms the displayed level, which is rounded, is not a lower one.
 const LEVEL_ROUNDING_KG = 0.5;
@@ -81,30 +79,13 @@ export function buildTimeline(dataset, untilMs) {
   return timeline;
 }
 
-function findLastReadingMs(readings) {
-  let lastTimestamp = "";
-  for (const { at, deleted } of readings) {
-    if (!deleted && at > lastTimestamp) lastTimestamp = at;
-  }
-  return lastTimestamp ? Date.parse(lastTimestamp) : 0;
-}
-
-/**
- * A reading resets the level and the rate looks back 14 days, so old records have no effect once
- * recent readings give a rate. This skips them, as parsing and sorting them is most of the cost.
- *
- * @returns {Timeline}
- */
+/** @returns {Timeline} The final state of `buildTimeline`, without the superseded events. */
 export function buildRecentTimeline(dataset, untilMs) {
-  const endMs = Math.min(untilMs, findLastReadingMs(dataset.readings));
-  const fromTimestamp = new Date(endMs - RECENT_HISTORY_MS).toISOString();
-  const readings = dataset.readings.filter(({ at }) => at >= fromTimestamp);
-  if (readings.length >= MIN_RECENT_READING_COUNT) {
-    const refills = dataset.refills.filter(({ at }) => at >= fromTimestamp);
-    const timeline = buildTimeline({ ...dataset, readings, refills }, untilMs);
-    if (timeline.burnLog.rateKgPerDay !== null) return timeline;
-  }
-  return buildTimeline(dataset, untilMs);
+  const timeline = buildTimeline(selectRecentRecords(dataset, untilMs), untilMs);
+  const { rateKgPerDay, readingSpans } = timeline.burnLog;
+  // Recent readings can give no rate, and then the rate from skipped readings still holds.
+  const isOlderRateNeeded = rateKgPerDay === null && readingSpans.length > 0;
+  return isOlderRateNeeded ? buildTimeline(dataset, untilMs) : timeline;
 }
 
 /**
