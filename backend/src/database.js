@@ -21,3 +21,11 @@ export function createDatabase({ databaseUrl, logger }) {
     log: { warn: logWarning, error: logWarning, deprecate: logWarning },
   });
 }
+
+/** Instances that start together take turns. Knex's own lock does not cover an empty database. */
+export function migrateDatabase(database) {
+  return database.transaction(async (transaction) => {
+    await transaction.raw("SELECT pg_advisory_xact_lock(hashtext('migrations'))");
+    await database.migrate.latest();
+  });
+}

@@ -1,6 +1,6 @@
 import { buildReading } from "@hopperwise/core/test/builders.js";
 import { expect, onTestFinished, test } from "vitest";
-import { runAdminStatement } from "../../dev/backend/localDatabase.js";
+import { createTemporaryDatabase, runAdminStatement } from "../../dev/backend/localDatabase.js";
 import {
   createAnonymousClient,
   createOwner,
@@ -13,7 +13,7 @@ import { listBlockedProcessIds, lockTable, waitForBlockedQueries } from "../test
 import { listIds } from "../test/records.js";
 import { startFailingServer, startInstance } from "../test/servers.js";
 import { setUpTestBackend } from "../test/setUpTestBackend.js";
-import { createDatabase } from "./database.js";
+import { createDatabase, migrateDatabase } from "./database.js";
 
 const TERMINATION_TIMEOUT_MS = 20_000;
 
@@ -75,4 +75,15 @@ test("migrations can be rolled back and applied again", async () => {
   await backend.database.migrate.rollback(undefined, true);
   await backend.database.migrate.latest();
   expect(formatOutcome(await postSync(await createOwner(backend)))).toBe("200");
+});
+
+test("instances that start together migrate an empty database", async () => {
+  const { url: databaseUrl, drop } = await createTemporaryDatabase();
+  onTestFinished(drop);
+  const databases = Array.from({ length: 3 }, () =>
+    createDatabase({ databaseUrl, logger: backend.logger }),
+  );
+  onTestFinished(() => Promise.all(databases.map((database) => database.destroy())));
+  await Promise.all(databases.map(migrateDatabase));
+  expect(await databases[0].schema.hasTable("records")).toBe(true);
 });

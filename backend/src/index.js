@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { pino } from "pino";
 import { createApp } from "./app.js";
-import { createDatabase } from "./database.js";
+import { createDatabase, migrateDatabase } from "./database.js";
 import { createMailer } from "./mail/mailer.js";
 import { startServer } from "./server.js";
 import { readSettings, SettingsError } from "./settings.js";
@@ -34,7 +34,7 @@ async function assertDatabaseReachable(database) {
 async function serveUntilSignal(dependencies, { trustedProxyCount, listener }) {
   const { database, logger } = dependencies;
   await assertDatabaseReachable(database);
-  await database.migrate.latest();
+  await migrateDatabase(database);
   const server = await startServer(createApp({ ...dependencies, trustedProxyCount }), listener);
   const scheduler = startScheduler(dependencies);
   const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);

@@ -1,5 +1,5 @@
 import { createApp } from "@hopperwise/backend/src/app.js";
-import { createDatabase } from "@hopperwise/backend/src/database.js";
+import { createDatabase, migrateDatabase } from "@hopperwise/backend/src/database.js";
 import { createMailer } from "@hopperwise/backend/src/mail/mailer.js";
 import { startServer } from "@hopperwise/backend/src/server.js";
 import cors from "cors";
@@ -30,7 +30,7 @@ export async function startLocalBackend(options) {
   }
 
   try {
-    await database.migrate.latest();
+    await migrateDatabase(database);
     const app = createApp({ ...dependencies, rateLimits });
     server = await startServer(express().use(cors(PREVIEW_CORS_OPTIONS), app), { port, host });
   } catch (error) {

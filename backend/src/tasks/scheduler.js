@@ -8,7 +8,7 @@ const TASKS = [
   { cronExpression: "* * * * *", runTask: refreshDueSubscriptions },
 ];
 
-/** Schedules the periodic tasks. `stop()` waits for those that are running. */
+/** Schedules the periodic tasks. `stop()` waits up to 5 s for those that are running. */
 export function startScheduler(dependencies) {
   const { logger } = dependencies;
   const abortController = new AbortController();
