@@ -41,6 +41,8 @@ export async function createDevServices() {
   services.notifier.setPermission(permission);
 
   if (scenario) {
+    await services.tokenStore.deleteToken();
+    services.billing.revokePurchase();
     await applyScenario(scenario, services);
     // Otherwise a reload would apply the scenario again and discard every change.
     removeUrlParameter("scenario");
