@@ -12,12 +12,20 @@ const TRANSFORMED_PACKAGES = [
   "make-plural",
 ];
 
+// Metro bundles this library's source. Jest would load its CommonJS build, which has no worklets.
+const GESTURE_HANDLER_SOURCES = {
+  "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+  "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+    "react-native-gesture-handler/src/components/$1",
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.{js,jsx}"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    moduleNameMapper: GESTURE_HANDLER_SOURCES,
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
   };

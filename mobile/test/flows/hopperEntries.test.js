@@ -41,11 +41,12 @@ describe("Refill hopper", () => {
   });
 
   test("a blocked refill can be saved after the offered storage count", async () => {
-    await openSheet("Refill hopper", { startingInventoryKg: 0 });
+    const services = await openSheet("Refill hopper", { startingInventoryKg: 0 });
     await pressButton("Save refill");
     await pressButton("Count storage");
     await typeText("Pellets in storage", "10");
     await pressButton("Save count");
+    await runAndSettle(() => services.clock.advance(1000));
     await pressButton("Save refill");
 
     expect(getFigure("Storage")).toHaveTextContent(/9 bags/);
