@@ -8,4 +8,3 @@ export * from "./records/index.js";
 export * from "./sync/index.js";
 export * from "./trends/index.js";
 export * from "./units/index.js";
-export * from "./fuel/previewRefill.js";

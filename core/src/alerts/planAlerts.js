@@ -1,9 +1,5 @@
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../dates/index.js";
-import {
-  createFuelProjection,
-  projectInventoryDays,
-  projectInventoryKg,
-} from "../fuel/fuelProjection.js";
+import { createFuelProjection, projectInventory } from "../fuel/fuelProjection.js";
 import { projectFuelStatus, STALE_LEVEL_DAYS } from "../fuel/fuelStatus.js";
 import { excludeDeleted } from "../records/index.js";
 import { getServiceReminderState, SERVICE_NOTICE_DAYS } from "./serviceReminders.js";
@@ -16,7 +12,7 @@ import { getServiceReminderState, SERVICE_NOTICE_DAYS } from "./serviceReminders
  * @property {number | null} daysLeft Of all fuel for an order alert. Otherwise of the hopper, and
  *   null when the burn rate is null or 0.
  * @property {number | null} hopperPercent
- * @property {number} totalKg
+ * @property {number} totalKg Assumes that the owner keeps refilling.
  * @property {"burnRate" | "forecast" | null} source Null unless it is an order alert.
  *
  * @typedef {object} ServiceAlert
@@ -66,7 +62,7 @@ function findCrossings(settings, days, alertField, now) {
 
 function createFuelAlert(projection, kind, fireAt) {
   const { hopperDaysLeft, hopperPercent } = projectFuelStatus(projection, fireAt);
-  const totalKg = projectInventoryKg(projection, fireAt);
+  const { totalKg } = projectInventory(projection, fireAt).burnRate;
   return {
     key: kind,
     kind,
@@ -80,8 +76,8 @@ function createFuelAlert(projection, kind, fireAt) {
 
 function createOrderAlert(projection, kind, { fireAt, status }) {
   const source = status.inventoryAlertSource;
-  const daysLeft = projectInventoryDays(projection, fireAt)[source];
-  return { ...createFuelAlert(projection, kind, fireAt), daysLeft, source };
+  const { totalKg, daysLeft } = projectInventory(projection, fireAt)[source];
+  return { ...createFuelAlert(projection, kind, fireAt), totalKg, daysLeft, source };
 }
 
 function planThresholdAlerts(projection, now) {
@@ -98,8 +94,8 @@ function planThresholdAlerts(projection, now) {
 
 /** The time depends only on the latest reading, so rescheduling never repeats this alert. */
 function planLevelCheck(projection, now) {
-  const { settings } = projection;
-  const { lastReadingAt, isPaused } = projectFuelStatus(projection, now);
+  const { settings, isPaused } = projection;
+  const { lastReadingAt } = projectFuelStatus(projection, now);
   if (settings.levelCheckEnabled === false || isPaused || !lastReadingAt) return [];
   const fireDate = addCalendarDays(toCalendarDate(lastReadingAt), STALE_LEVEL_DAYS);
   return [createFuelAlert(projection, "levelCheck", getPreferredTime(settings, fireDate))];

@@ -9,7 +9,8 @@ import {
   getDayInstant,
 } from "../../test/builders.js";
 import { buildRefillSeries } from "../../test/fuelHistories.js";
-import { parseCalendarDate } from "../dates/index.js";
+import { parseCalendarDate, toCalendarDate } from "../dates/index.js";
+import { computeSeasonOutlook } from "../forecast/index.js";
 import { createDataset } from "../records/index.js";
 import { getAlertKind, planAlerts } from "./index.js";
 
@@ -81,10 +82,20 @@ describe("fuel alerts", () => {
     const alerts = listAlerts([...READINGS, buildBoilerPause(9, null)], 10);
     expect(listKinds(alerts, "hopper")).toEqual([]);
   });
+});
 
-  test("come from the forecast for an owner who logs only bags", () => {
-    const refills = buildRefillSeries({ startDay: -29, count: 30, amountKg: 30 });
-    const records = [buildReading(-30, 90), ...refills, buildStorageCount(0, 900)];
+describe("order alerts of an owner who logs only bags", () => {
+  const refills = buildRefillSeries({ startDay: -29, count: 30, amountKg: 30 });
+  const records = [buildReading(-30, 90), ...refills, buildStorageCount(0, 900)];
+
+  test("carry the total that the outlook projects for fireAt", () => {
+    const { totalKg, fireAt } = findAlert(listAlerts(records, 0), "orderNow");
+    const { projectedInventory } = computeSeasonOutlook(buildDataset(records), getDayInstant(0));
+    const point = projectedInventory.find(({ date }) => date === toCalendarDate(fireAt));
+    expect(totalKg).toBe(point.totalKg);
+  });
+
+  test("come from the forecast", () => {
     expect(listAlerts(records, 0)).toMatchObject([
       { kind: "orderSoon", source: "forecast", daysLeft: 21 },
       { kind: "orderNow", source: "forecast", daysLeft: 7 },
@@ -146,10 +157,12 @@ describe("planAlerts", () => {
     buildServiceReminder(getDayDate(400 - 10 * index)),
   );
 
-  test("keeps the 60 earliest notifications", () => {
-    const alerts = listAlerts(reminders, 0);
-    expect(alerts).toHaveLength(60);
-    expect(alerts.at(-1).fireAt).toEqual(getAlertTime(300));
+  test("returns at most 60 notifications", () => {
+    expect(listAlerts(reminders, 0)).toHaveLength(60);
+  });
+
+  test("keeps the earliest notifications", () => {
+    expect(listAlerts(reminders, 0).at(-1).fireAt).toEqual(getAlertTime(300));
   });
 
   test("gives each notification its own key", () => {

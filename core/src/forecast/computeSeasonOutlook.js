@@ -1,12 +1,17 @@
 import { endOfDay } from "date-fns/endOfDay";
-import { addCalendarDays, parseCalendarDate, toCalendarDate } from "../dates/index.js";
+import {
+  addCalendarDays,
+  countCalendarDays,
+  parseCalendarDate,
+  toCalendarDate,
+} from "../dates/index.js";
 import { createFuelProjection } from "../fuel/fuelProjection.js";
 import { projectFuelStatus } from "../fuel/fuelStatus.js";
+import { findFirstIndex } from "./binarySearch.js";
 import { countDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";
 import { buildInventorySeries } from "./inventorySeries.js";
 import { planOrder } from "./orderPlan.js";
 import { MIN_RECORDED_DAYS } from "./projectConsumption.js";
-import { countBurningDays, createSeasonForecast, selectHistory } from "./seasonForecast.js";
 import { DAYS_PER_WEEK, isColdWeek } from "./weeklyHistory.js";
 
 /**
@@ -24,8 +29,8 @@ import { DAYS_PER_WEEK, isColdWeek } from "./weeklyHistory.js";
  * @property {string | null} orderByDate The first date with an order alert, if nothing is logged.
  * @property {boolean} isOrderDue `orderByDate` is today.
  * @property {boolean} isPaused The boiler is off, and the figures assume that it restarts today.
- * @property {import("./orderPlan.js").OrderPlan | null} orderPlan Null when the stock lasts.
- * @property {number} leftoverKg The stock after `seasonEndDate`; 0 when it runs out.
+ * @property {import("./orderPlan.js").OrderPlan | null} orderPlan Null when the inventory lasts.
+ * @property {number} leftoverKg The inventory after `seasonEndDate`; 0 when it runs out.
  * @property {number} safetyMarginKg Included in the consumption projected until `seasonEndDate`.
  * @property {{ date, totalKg, deliveredKg, isEstimated }[]} pastInventory One point per date from
  *   the season's start or the first record until today. `deliveredKg` is 0 without a delivery.
@@ -50,19 +55,17 @@ function findRunOutDates({ consumption, inventoryKg, startDate, todayIndex }) {
 }
 
 /**
- * Evaluates the end of each day, as planAlerts does. The alerts assume that a pause never ends, so
+ * Evaluates the end of a day, as planAlerts does. The alerts assume that a pause never ends, so
  * the result is also limited to `orderSoonDays` before `runOutDate`.
  */
-function findOrderByDate(fuelProjection, today, runOutDate) {
+function findOrderByDate(projection, today, runOutDate) {
   if (runOutDate === null) return null;
-  const latestDate = addCalendarDays(runOutDate, -fuelProjection.settings.orderSoonDays);
-  const hasOrderAlert = (date) =>
-    projectFuelStatus(fuelProjection, endOfDay(parseCalendarDate(date))).inventoryAlert !== "ok";
-  let orderByDate = today;
-  while (orderByDate < latestDate && !hasOrderAlert(orderByDate)) {
-    orderByDate = addCalendarDays(orderByDate, 1);
-  }
-  return orderByDate;
+  const hasOrderAlert = (dayIndex) => {
+    const date = parseCalendarDate(addCalendarDays(today, dayIndex));
+    return projectFuelStatus(projection, endOfDay(date)).inventoryAlert !== "ok";
+  };
+  const latestIndex = countCalendarDays(today, runOutDate) - projection.settings.orderSoonDays;
+  return addCalendarDays(today, findFirstIndex(0, Math.max(0, latestIndex), hasOrderAlert));
 }
 
 function computeSeasonBalance(dataset, { consumption, inventoryKg, seasonEndIndex }) {
@@ -92,21 +95,20 @@ function describeBasis({ consumption: { weeks, recordedDayCount }, seasonEndInde
  * @returns {SeasonOutlook | MissingOutlook}
  */
 export function computeSeasonOutlook(dataset, now) {
-  const fuelProjection = createFuelProjection(dataset, now);
-  const history = selectHistory(fuelProjection, now);
-  const recordedDayCount = countBurningDays(history);
-  if (recordedDayCount < MIN_RECORDED_DAYS) {
+  const projection = createFuelProjection(dataset, now);
+  const { history, forecast } = projection;
+  if (!forecast) {
+    const recordedDayCount = history.burningDayCount;
     return { state: "tooLittleData", recordedDayCount, requiredDayCount: MIN_RECORDED_DAYS };
   }
 
   const today = toCalendarDate(now);
-  const forecast = createSeasonForecast(fuelProjection, history, today);
   const runOutDates = findRunOutDates(forecast);
-  const orderByDate = findOrderByDate(fuelProjection, today, runOutDates.runOutDate);
+  const orderByDate = findOrderByDate(projection, today, runOutDates.runOutDate);
   return {
     ...computeSeasonBalance(dataset, forecast),
     ...runOutDates,
-    ...buildInventorySeries(dataset, history.dailyConsumption, forecast, today),
+    ...buildInventorySeries(dataset, projection, today),
     seasonEndDate: forecast.seasonEndDate,
     isPaused: forecast.isPaused,
     orderByDate,

@@ -70,11 +70,13 @@ describe("computeSeasonOutlook dates", () => {
     expect(computeOutlook({}, dayIndex).runOutDate).toBe(getDayDate(dayIndex + forecastDaysLeft));
   });
 
-  test("sets orderByDate to the day of the Order soon notification", () => {
-    const alert = planAlerts(buildHome(), getDayInstant(0)).find(
-      ({ kind }) => kind === "orderSoon",
-    );
-    expect(computeOutlook()).toMatchObject({
+  test.each([
+    ["forecast", 0],
+    ["burnRate", 90],
+  ])("sets orderByDate to the day of an Order soon alert from the %s", (source, lastDayIndex) => {
+    const alerts = planAlerts(buildHome({ lastDayIndex }), getDayInstant(lastDayIndex));
+    const alert = alerts.find((item) => item.kind === "orderSoon" && item.source === source);
+    expect(computeOutlook({ lastDayIndex }, lastDayIndex)).toMatchObject({
       orderByDate: toCalendarDate(alert.fireAt),
       isOrderDue: false,
     });
@@ -102,7 +104,7 @@ describe("computeSeasonOutlook dates", () => {
     expect(computeOutlook({ storageKg: 0 }, 30).runOutDate).toBe(getDayDate(30));
   });
 
-  test("has no dates when the stock lasts over a year", () => {
+  test("has no dates when the inventory lasts over a year", () => {
     expect(computeOutlook({ storageKg: 20_000 })).toMatchObject({
       runOutDate: null,
       orderByDate: null,
@@ -131,7 +133,7 @@ describe("computeSeasonOutlook order plan", () => {
     expect(outlook).toMatchObject({ state: "lastsSeason", orderPlan: null });
   });
 
-  test("asks for one bag when one fewer than planned is delivered", () => {
+  test("plans one bag when one fewer than planned is delivered", () => {
     const { orderPlan } = computeOutlook({ records: [buildDelivery(0, (bagCount - 1) * 15)] });
     expect(orderPlan).toMatchObject({ bagCount: 1, amountKg: 15 });
   });
@@ -214,11 +216,11 @@ describe("computeSeasonOutlook inventory series", () => {
     expect(emptyPoint.date).toBe(addCalendarDays(outlook[dateField], 1));
   });
 
-  test("ends the projection with the season when the stock lasts", () => {
+  test("ends the projection with the season when the inventory lasts", () => {
     expect(computeOutlook({ storageKg: 5000 }).projectedInventory.at(-1).date).toBe("2027-05-31");
   });
 
-  test("keeps the stock while the boiler is off", () => {
+  test("keeps the inventory while the boiler is off", () => {
     const outlook = computeOutlook({ records: [buildBoilerPause(1, null)] }, AUGUST_DAY_INDEX);
     expect(outlook.projectedInventory[0].totalKg).toBeCloseTo(980);
   });

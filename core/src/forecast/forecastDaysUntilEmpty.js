@@ -1,16 +1,19 @@
+import { findFirstIndex } from "./binarySearch.js";
 import { projectConsumption, RANGE_FACTOR } from "./projectConsumption.js";
 
-/** Returns the number of whole days before the cumulative `totalsKg` reach `inventoryKg`. */
-function countCoveredDays(totalsKg, inventoryKg) {
-  const emptyDayIndex = totalsKg.findIndex((totalKg) => totalKg >= inventoryKg);
-  return emptyDayIndex === -1 ? totalsKg.length : emptyDayIndex;
+/**
+ * Returns the first index from `fromIndex` at which the cumulative `totalsKg` reach `inventoryKg`,
+ * or their length if they never do.
+ */
+export function findRunOutIndex(totalsKg, inventoryKg, fromIndex = 0) {
+  return findFirstIndex(fromIndex, totalsKg.length, (index) => totalsKg[index] >= inventoryKg);
 }
 
 export function countDaysUntilEmpty({ modelTotalsKg, expectedTotalsKg }, inventoryKg) {
   return {
-    expectedDays: countCoveredDays(expectedTotalsKg, inventoryKg),
-    minDays: countCoveredDays(modelTotalsKg, inventoryKg / RANGE_FACTOR),
-    maxDays: countCoveredDays(modelTotalsKg, inventoryKg * RANGE_FACTOR),
+    expectedDays: findRunOutIndex(expectedTotalsKg, inventoryKg),
+    minDays: findRunOutIndex(modelTotalsKg, inventoryKg / RANGE_FACTOR),
+    maxDays: findRunOutIndex(modelTotalsKg, inventoryKg * RANGE_FACTOR),
   };
 }
 
@@ -20,6 +23,8 @@ export function countDaysUntilEmpty({ modelTotalsKg, expectedTotalsKg }, invento
  * `dailyConsumption` that are estimated, or dated `today` or later, are ignored.
  */
 export function forecastDaysUntilEmpty({ dailyConsumption, inventoryKg, today, seasonStartMonth }) {
-  const projection = projectConsumption({ dailyConsumption, today, seasonStartMonth });
-  return projection && countDaysUntilEmpty(projection, inventoryKg);
+  if (dailyConsumption.length === 0) return null;
+  const history = { days: dailyConsumption, lastDate: dailyConsumption.at(-1).date };
+  const consumption = projectConsumption({ history, today, seasonStartMonth });
+  return consumption && countDaysUntilEmpty(consumption, inventoryKg);
 }

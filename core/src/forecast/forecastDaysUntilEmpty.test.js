@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { assertProperty } from "../../test/assertProperty.js";
 import { generateConsumption } from "../../test/syntheticWinter.js";
 import { addCalendarDays } from "../dates/index.js";
 import { forecastDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";
@@ -65,19 +66,13 @@ describe("forecastDaysUntilEmpty limits", () => {
 
   test("keeps expectedDays within its range for any history", () => {
     const amountsArbitrary = fc.array(fc.nat(60), { minLength: 21, maxLength: 500, size: "max" });
-    const property = fc.property(
-      amountsArbitrary,
-      fc.nat(730),
-      fc.nat(6000),
-      (amountsKg, dayOffset, inventoryKg) => {
-        const today = addCalendarDays("2027-01-01", dayOffset);
-        const forecast = runForecast(buildHistory(today, amountsKg), today, inventoryKg);
-        return (
-          forecast.minDays <= forecast.expectedDays && forecast.expectedDays <= forecast.maxDays
-        );
-      },
-    );
-    expect(fc.check(property, { seed: 1 }).counterexample).toBeNull();
+    const inputArbitrary = fc.tuple(amountsArbitrary, fc.nat(730), fc.nat(6000));
+    assertProperty(inputArbitrary, ([amountsKg, dayOffset, inventoryKg]) => {
+      const today = addCalendarDays("2027-01-01", dayOffset);
+      const forecast = runForecast(buildHistory(today, amountsKg), today, inventoryKg);
+      expect(forecast.expectedDays).toBeGreaterThanOrEqual(forecast.minDays);
+      expect(forecast.expectedDays).toBeLessThanOrEqual(forecast.maxDays);
+    });
   });
 });
 

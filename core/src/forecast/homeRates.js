@@ -25,7 +25,11 @@ function fitRate(weeks, factors, halfLifeWeeks) {
 }
 
 function sumByWeekIndex(weeks) {
-  const totals = NEUTRAL_FACTORS.map(() => ({ dayCount: 0, amountKg: 0, demand: 0 }));
+  const totals = Array.from({ length: WEEKS_PER_YEAR }, () => ({
+    dayCount: 0,
+    amountKg: 0,
+    demand: 0,
+  }));
   for (const week of weeks) {
     const total = totals[week.weekIndex];
     total.dayCount += week.dayCount;

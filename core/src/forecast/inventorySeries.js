@@ -1,7 +1,9 @@
 import { addCalendarDays, getSeason, parseCalendarDate, toCalendarDate } from "../dates/index.js";
-import { computeStorageKg } from "../fuel/index.js";
+import { toDailyConsumption } from "../fuel/dailyConsumption.js";
+import { computeStorageKg } from "../fuel/storage.js";
 import { excludeDeleted } from "../records/index.js";
 import { RANGE_FACTOR } from "./projectConsumption.js";
+import { getTotalBeforeKg } from "./seasonForecast.js";
 
 function sumAmountsByDate(records, getDate) {
   const totalKgByDate = new Map();
@@ -24,9 +26,9 @@ function computeStorageBefore(dataset, calendarDate) {
 
 /**
  * Returns `[{ date, totalKg, deliveredKg, isEstimated }]` at the end of each date of
- * `dailyConsumption`. It undoes one day at a time, so the last point equals `finalTotalKg`.
+ * `dailyConsumption`. It undoes one day at a time, starting from the figures of `projection`.
  */
-function listPastInventory(dataset, dailyConsumption, finalTotalKg) {
+function listPastInventory(dataset, dailyConsumption, projection) {
   if (dailyConsumption.length === 0) return [];
   const startTimestamp = parseCalendarDate(dailyConsumption[0].date).toISOString();
   const refills = dataset.refills.filter(({ at }) => at >= startTimestamp);
@@ -35,8 +37,8 @@ function listPastInventory(dataset, dailyConsumption, finalTotalKg) {
   const countDates = new Set(excludeDeleted(dataset.storageCounts).map(({ date }) => date));
 
   const points = [];
-  let storageKg = computeStorageKg(dataset);
-  let levelKg = finalTotalKg - storageKg;
+  let storageKg = projection.storageKg;
+  let levelKg = projection.inventoryKg - storageKg;
   for (const { date, amountKg, isEstimated } of [...dailyConsumption].reverse()) {
     const deliveredKg = deliveredKgByDate.get(date) ?? 0;
     const refilledKg = refilledKgByDate.get(date) ?? 0;
@@ -62,8 +64,8 @@ function listProjectedInventory({
 }) {
   const points = [];
   for (let dayIndex = 0; dayIndex <= seasonEndIndex; dayIndex += 1) {
-    const expectedKg = consumption.expectedTotalsKg[dayIndex - 1] ?? 0;
-    const modelKg = consumption.modelTotalsKg[dayIndex - 1] ?? 0;
+    const expectedKg = getTotalBeforeKg(consumption.expectedTotalsKg, dayIndex);
+    const modelKg = getTotalBeforeKg(consumption.modelTotalsKg, dayIndex);
     const totalKg = Math.max(0, inventoryKg - expectedKg);
     const minKg = Math.max(0, inventoryKg - modelKg * RANGE_FACTOR);
     const maxKg = Math.max(0, inventoryKg - modelKg / RANGE_FACTOR);
@@ -74,15 +76,16 @@ function listProjectedInventory({
 }
 
 /** Returns the two series of the outlook chart. Both have a point for `today`. */
-export function buildInventorySeries(dataset, dailyConsumption, forecast, today) {
+export function buildInventorySeries(dataset, projection, today) {
+  const { history, forecast } = projection;
   const season = getSeason(today, dataset.settings.seasonStartMonth);
-  const isInSeason = ({ date }) => date >= season.startDate;
-  const seasonDays = dailyConsumption.filter(isInSeason);
-  const recordedPoints = listPastInventory(dataset, seasonDays, forecast.inventoryKg);
+  const seasonStartMs = parseCalendarDate(season.startDate).getTime();
+  const seasonDays = history.days.filter((day) => day.midnightMs >= seasonStartMs);
+  const recordedPoints = listPastInventory(dataset, toDailyConsumption(seasonDays), projection);
   const projectedPoints = listProjectedInventory(forecast);
   const pointsSinceLastRecord = projectedPoints
     .slice(1, forecast.todayIndex + 1)
-    .filter(isInSeason)
+    .filter(({ date }) => date >= season.startDate)
     .map(({ date, totalKg }) => ({ date, totalKg, deliveredKg: 0, isEstimated: true }));
   return {
     pastInventory: [...recordedPoints, ...pointsSinceLastRecord],

@@ -1,4 +1,5 @@
-import { findLastPricedDelivery, findLastSupplier } from "../trends/prices.js";
+import { findLastSupplier } from "../records/index.js";
+import { findLastPricedDelivery } from "../trends/index.js";
 import { computePriceMinor } from "../units/index.js";
 
 /**

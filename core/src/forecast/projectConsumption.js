@@ -54,20 +54,15 @@ function accumulateConsumption(typicalDemands, homeRates, recentDeviationKg, day
 
 /**
  * Projects the cumulative consumption at the end of each of `dayCount` days from `today`.
- * Returns null with fewer than MIN_RECORDED_DAYS, otherwise:
+ * `history` is `{ days, lastDate }`. Returns null with fewer than MIN_RECORDED_DAYS, otherwise:
  * - modelTotalsKg: without the safety margin; the centre of the range
  * - expectedTotalsKg: with the safety margin
  * - weeks: the recorded weeks that the model was fitted to
  * - recordedDayCount: the days that were read, idle weeks included
  */
-export function projectConsumption({
-  dailyConsumption,
-  today,
-  seasonStartMonth,
-  dayCount = DAYS_PER_YEAR,
-}) {
+export function projectConsumption({ history, today, seasonStartMonth, dayCount = DAYS_PER_YEAR }) {
   const typicalDemands = listTypicalDemands(today, seasonStartMonth);
-  const recordedWeeks = groupRecordedWeeks(dailyConsumption, today, typicalDemands);
+  const recordedWeeks = groupRecordedWeeks(history, today, typicalDemands);
   const recordedDayCount = sumWeeks(recordedWeeks, (week) => week.dayCount);
   if (recordedDayCount < MIN_RECORDED_DAYS) return null;
 

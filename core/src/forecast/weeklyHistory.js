@@ -1,9 +1,9 @@
 import { countCalendarDays } from "../dates/index.js";
+import { MAX_HISTORY_DAYS } from "../fuel/recentRecords.js";
 import { DAYS_PER_YEAR } from "./annualCurve.js";
 
 export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_YEAR = 52;
-export const MAX_HISTORY_DAYS = 3 * WEEKS_PER_YEAR * DAYS_PER_WEEK;
 
 /** A cold week below this share of its usual consumption counts as a logging gap or absence. */
 const IDLE_WEEK_SHARE = 0.5;
@@ -15,13 +15,13 @@ export function sumWeeks(weeks, getValue) {
 /** True in the half of the year whose typical demand is above the annual mean. */
 export const isColdWeek = (week) => week.demand > week.dayCount;
 
-function summarizeWeek(ageWeeks, { dailyConsumption, yesterdayIndex, typicalDemands }) {
+function summarizeWeek(ageWeeks, { days, yesterdayIndex, typicalDemands }) {
   let dayCount = 0;
   let amountKg = 0;
   let demand = 0;
   const startAgeDays = ageWeeks * DAYS_PER_WEEK;
   for (let ageDays = startAgeDays; ageDays < startAgeDays + DAYS_PER_WEEK; ageDays += 1) {
-    const day = dailyConsumption[yesterdayIndex - ageDays];
+    const day = days[yesterdayIndex - ageDays];
     if (!day || day.isEstimated) continue;
     dayCount += 1;
     amountKg += day.amountKg;
@@ -34,13 +34,11 @@ function summarizeWeek(ageWeeks, { dailyConsumption, yesterdayIndex, typicalDema
 /**
  * Sums the recorded days before `today` into `{ ageWeeks, weekIndex, dayCount, amountKg, demand }`.
  * `weekIndex` is the number of weeks from `today` until the same time of year recurs.
- * `dailyConsumption` has one entry per date, so only its last date is parsed.
+ * `days` has one entry per date, and the last one is for `lastDate`.
  */
-export function groupRecordedWeeks(dailyConsumption, today, typicalDemands) {
-  if (dailyConsumption.length === 0) return [];
-  const lastIndex = dailyConsumption.length - 1;
-  const todayIndex = lastIndex + countCalendarDays(dailyConsumption[lastIndex].date, today);
-  const history = { dailyConsumption, yesterdayIndex: todayIndex - 1, typicalDemands };
+export function groupRecordedWeeks({ days, lastDate }, today, typicalDemands) {
+  const todayIndex = days.length - 1 + countCalendarDays(lastDate, today);
+  const history = { days, yesterdayIndex: todayIndex - 1, typicalDemands };
   const weekCount = Math.ceil(Math.min(todayIndex, MAX_HISTORY_DAYS) / DAYS_PER_WEEK);
   const weeks = [];
   for (let ageWeeks = 0; ageWeeks < weekCount; ageWeeks += 1) {

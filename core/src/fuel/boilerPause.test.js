@@ -36,7 +36,7 @@ describe("a boiler pause", () => {
     expect(computeStatus([...READINGS, OPEN_PAUSE], 200).isLevelStale).toBe(false);
   });
 
-  test("is left out of the burn rate", () => {
+  test("is excluded from the burn rate", () => {
     const records = [buildReading(0, 150), buildBoilerPause(2, 12), buildReading(14, 110)];
     expect(computeStatus(records, 14).burnRateKgPerDay).toBe(10);
   });
@@ -110,6 +110,12 @@ describe("findPauseEndedBy", () => {
     ["a refill dated before the pause", buildRefill(MAY_FIRST - 1, 15)],
   ])("returns null for %s", (_, draft) => {
     expect(findPause(OPEN_PAUSE, draft)).toBeNull();
+  });
+
+  test("returns null for an edit that corrects a reading to the paused level", () => {
+    const reading = buildReading(200, 130);
+    const dataset = buildDataset([...READINGS, OPEN_PAUSE, reading]);
+    expect(findPauseEndedBy(dataset, { ...reading, level: 80 })).toBeNull();
   });
 
   test("returns null for a refill within a closed pause", () => {

@@ -29,8 +29,10 @@ import {
 const MAX_READING_ERROR_SHARE = 0.1;
 const IDLE_RATE_SHARE = 0.25;
 const MAX_UNIFORM_SPAN_DAYS = 42;
-// Bags that are logged one by one are a single refill; the first did not burn within minutes.
-const REFILL_MERGE_INTERVAL_MS = 3_600_000;
+const MS_PER_HOUR = 3_600_000;
+// Bags that are logged one by one are a single refill; the first did not burn within hours.
+const REFILL_MERGE_INTERVAL_MS = 6 * MS_PER_HOUR;
+const MAX_LOGGING_DELAY_MS = MS_PER_HOUR;
 
 /** @returns {BurnLog} */
 export function createBurnLog(capacityKg, pauseLog) {
@@ -70,9 +72,14 @@ function updateRate(burnLog, rateWindow, endMs, rateSource) {
   burnLog.rateSource = rateSource;
 }
 
-function createReadingSpan({ lastReading, refills, refilledKg, capacityKg }, reading) {
+function exceedsReadingError({ capacityKg }, differenceKg) {
+  return differenceKg > capacityKg * MAX_READING_ERROR_SHARE + AMOUNT_TOLERANCE_KG;
+}
+
+function createReadingSpan(burnLog, reading) {
+  const { lastReading, refills, refilledKg } = burnLog;
   const amountKg = lastReading.levelKg + refilledKg - reading.levelKg;
-  const isRefillMissing = amountKg < -capacityKg * MAX_READING_ERROR_SHARE - AMOUNT_TOLERANCE_KG;
+  const isRefillMissing = exceedsReadingError(burnLog, -amountKg);
   return { start: lastReading, end: reading, amountKg, refills, isRefillMissing };
 }
 
@@ -87,24 +94,48 @@ function adjustSpanForSeason({ refillWindow, pauseLog }, span) {
   return { ...span, amountKg: Math.max(span.amountKg, rateKgPerDay * dayCount) };
 }
 
-export function addReading(burnLog, reading) {
-  if (burnLog.lastReading) {
-    const span = createReadingSpan(burnLog, reading);
-    burnLog.readingSpans.push(span);
-    if (!span.isRefillMissing && isUsableSpan(span)) {
-      addSpan(burnLog.readingWindow, adjustSpanForSeason(burnLog, span));
-    }
-    updateRate(burnLog, burnLog.readingWindow, reading.timeMs, "readings");
-  } else {
-    burnLog.initialRefills = burnLog.refills;
+function addReadingSpan(burnLog, span) {
+  burnLog.readingSpans.push(span);
+  if (!span.isRefillMissing && isUsableSpan(span)) {
+    addSpan(burnLog.readingWindow, adjustSpanForSeason(burnLog, span));
   }
+  updateRate(burnLog, burnLog.readingWindow, span.end.timeMs, "readings");
+}
+
+export function addReading(burnLog, reading) {
+  if (burnLog.lastReading) addReadingSpan(burnLog, createReadingSpan(burnLog, reading));
+  else burnLog.initialRefills = burnLog.refills;
   burnLog.lastReading = reading;
   burnLog.refills = [];
   burnLog.refilledKg = 0;
   if (burnLog.refillWindow.spans.length > 0) burnLog.refillWindow = createRateWindow();
 }
 
+/**
+ * True if the owner poured `refill`, recorded the level, and only then logged the refill: it
+ * explains the rise to that level, and would not fit on top of it.
+ */
+function isIncludedInLastReading(burnLog, refill) {
+  const span = burnLog.readingSpans.at(-1);
+  if (!span?.isRefillMissing) return false;
+  return (
+    refill.timeMs - span.end.timeMs < MAX_LOGGING_DELAY_MS &&
+    !exceedsReadingError(burnLog, -span.amountKg - refill.refillKg) &&
+    exceedsReadingError(burnLog, span.end.levelKg + refill.refillKg - burnLog.capacityKg)
+  );
+}
+
+function addRefillToLastSpan(burnLog, refill) {
+  const span = burnLog.readingSpans.pop();
+  const amountKg = span.amountKg + refill.refillKg;
+  addReadingSpan(burnLog, { ...span, amountKg, isRefillMissing: false });
+}
+
 export function addRefill(burnLog, refill) {
+  if (isIncludedInLastReading(burnLog, refill)) {
+    addRefillToLastSpan(burnLog, refill);
+    return;
+  }
   burnLog.refilledKg += refill.refillKg;
   const previousRefill = burnLog.refills.at(-1);
   if (previousRefill && refill.timeMs - previousRefill.timeMs < REFILL_MERGE_INTERVAL_MS) {

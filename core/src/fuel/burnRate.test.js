@@ -30,7 +30,7 @@ describe("burn rate from readings", () => {
     expect(computeRate([...READINGS, buildRefill(6, 30)], 6)).toBe(6);
   });
 
-  test("survives a gap in logging", () => {
+  test("is retained during a gap in logging", () => {
     const expected = { burnRateKgPerDay: 6, hopperLevelKg: 0, hopperAlert: "now" };
     expect(computeStatus(READINGS, 40)).toMatchObject(expected);
   });
@@ -79,8 +79,33 @@ describe("a level that rises by over 10% of capacity without a refill", () => {
     expect(computeStatus([...records, buildRefill(5, 75)], 6).isRefillMissing).toBe(false);
   });
 
-  test("leaves the previous rate in place while other spans cover under 3 days", () => {
+  test("retains the previous rate while other spans cover under 3 days", () => {
     expect(computeRate([...READINGS, buildReading(19, 150), buildReading(20, 100)], 20)).toBe(6);
+  });
+});
+
+describe("a refill that is logged after the reading that includes it", () => {
+  // 20 kg/day, if 120 kg were added before the last reading.
+  const readings = [buildReading(0, 150), buildReading(5, 50), buildReading(7, 130)];
+  const records = [...readings, buildRefill(7 + ONE_MINUTE_DAYS, 120)];
+
+  test("clears isRefillMissing", () => {
+    expect(computeStatus(records, 8).isRefillMissing).toBe(false);
+  });
+
+  test("does not count as burned in the next span", () => {
+    expect(computeRate([...records, buildReading(10, 70)], 10)).toBe(20);
+  });
+
+  test.each([
+    ["is logged a day later", [...readings, buildRefill(8, 120)]],
+    ["does not explain the rise", [...readings, buildRefill(7 + ONE_MINUTE_DAYS, 45)]],
+    [
+      "fits on top of the reading",
+      [buildReading(5, 50), buildReading(7, 90), buildRefill(7 + ONE_MINUTE_DAYS, 60)],
+    ],
+  ])("is not assumed for a refill that %s", (_, otherRecords) => {
+    expect(computeStatus(otherRecords, 8).isRefillMissing).toBe(true);
   });
 });
 
@@ -92,11 +117,11 @@ describe("an idle summer", () => {
     buildRefill(270, 70, { levelAfterKg: 150 }),
   ];
 
-  test("leaves the spring rate in place", () => {
+  test("retains the spring rate", () => {
     expect(computeRate(records, 270)).toBe(8);
   });
 
-  test("does not dilute the first autumn rate", () => {
+  test("does not lower the first autumn rate", () => {
     expect(computeRate([...records, buildReading(273, 90)], 273)).toBe(20);
   });
 });
@@ -104,12 +129,12 @@ describe("an idle summer", () => {
 describe("burn rate from refills", () => {
   const buildDailyRefills = (count) => buildRefillSeries({ startDay: 10, count, amountKg: 30 });
 
-  test("takes over when the latest refill is over 14 days newer than the latest reading", () => {
+  test("applies when the latest refill is over 14 days newer than the latest reading", () => {
     const expected = { burnRateKgPerDay: 30, burnRateSource: "refills" };
     expect(computeStatus([...READINGS, ...buildDailyRefills(31)], 40)).toMatchObject(expected);
   });
 
-  test("does not take over at exactly 14 days", () => {
+  test("does not apply at exactly 14 days", () => {
     expect(computeRate([...READINGS, ...buildDailyRefills(10)], 19)).toBe(6);
   });
 
@@ -132,7 +157,7 @@ describe("burn rate from refills", () => {
     expect(computeRate([...READINGS, ...refills], 42)).toBeCloseTo(5);
   });
 
-  test("holds over an idle summer", () => {
+  test("is retained over an idle summer", () => {
     expect(computeRate([...READINGS, ...buildDailyRefills(31), buildRefill(270, 30)], 270)).toBe(
       30,
     );
@@ -156,7 +181,7 @@ describe("a reading after months of refills", () => {
   });
 });
 
-describe("a history of over three years", () => {
+describe("a history of over MAX_HISTORY_DAYS", () => {
   test("takes its rate from the latest readings", () => {
     const records = [
       ...buildSteadyHistory({ endDay: 1500, dayCount: 1500, kgPerDay: 10 }),

@@ -13,7 +13,10 @@ import { countOperatingDays, WINDOW_DAYS } from "./rateWindow.js";
 const MIN_GAP_DAYS = 10;
 const GAP_RATE_SHARE = 1 / 3;
 
-const sumAmountsKg = (segments) => segments.reduce((sumKg, { amountKg }) => sumKg + amountKg, 0);
+/** Sums the `amountKg` of segments or days. */
+export function sumConsumptionKg(periods) {
+  return periods.reduce((totalKg, period) => totalKg + period.amountKg, 0);
+}
 
 function createSegment(start, end, amountKg, isEstimated = hasForgottenPause(start, end)) {
   return { startMs: start.operatingMs, endMs: end.operatingMs, amountKg, isEstimated };
@@ -37,7 +40,7 @@ function listRefillSegments(refills) {
 /** Splits a span between two readings at its refills, and keeps its total. */
 function splitSpanAtRefills({ start, end, amountKg, refills }) {
   const refillSegments = listRefillSegments(refills);
-  const remainderKg = Math.max(0, amountKg - sumAmountsKg(refillSegments));
+  const remainderKg = Math.max(0, amountKg - sumConsumptionKg(refillSegments));
   const leadingDays = countOperatingDays(start, refills[0]);
   const trailingDays = countOperatingDays(refills.at(-1), end);
   const leadingShare = leadingDays > 0 ? leadingDays / (leadingDays + trailingDays) : 0;
@@ -46,7 +49,7 @@ function splitSpanAtRefills({ start, end, amountKg, refills }) {
     ...refillSegments,
     createSegment(refills.at(-1), end, remainderKg * (1 - leadingShare)),
   ];
-  const scale = amountKg / sumAmountsKg(segments);
+  const scale = amountKg / sumConsumptionKg(segments);
   for (const segment of segments) segment.amountKg *= scale;
   return segments;
 }
@@ -89,7 +92,7 @@ function applyReadingCorrections(segments) {
 /** A long segment far below the recent rate may be unlogged use, so it is no measurement. */
 function flagLoggingGaps(segments) {
   const totalDays = (segments.at(-1).endMs - segments[0].startMs) / MS_PER_DAY;
-  let recentKgPerDay = sumAmountsKg(segments) / Math.max(1, totalDays);
+  let recentKgPerDay = sumConsumptionKg(segments) / Math.max(1, totalDays);
   for (const segment of segments) {
     if (segment.isEstimated) continue;
     const dayCount = (segment.endMs - segment.startMs) / MS_PER_DAY;
@@ -99,6 +102,7 @@ function flagLoggingGaps(segments) {
       // Low use that is logged again and again is real, so each gap lowers the expectation.
       recentKgPerDay /= 2;
     } else {
+      // Moving average over WINDOW_DAYS, with each segment weighted by its duration.
       recentKgPerDay += (segment.amountKg - expectedKg) / Math.max(WINDOW_DAYS, dayCount);
     }
   }

@@ -1,18 +1,29 @@
 import { MS_PER_DAY, toCalendarDate } from "../dates/index.js";
 import { listConsumptionSegments } from "./consumptionSegments.js";
+import { estimateHopperState } from "./levelEstimate.js";
 import { toOperatingMs } from "./pauseLog.js";
-import { advanceRateWindow } from "./rateWindow.js";
 import { buildTimeline, getRecordCutoffMs } from "./timeline.js";
 
-/** Returns the local days from `firstMs` to `lastMs`, with their bounds in operating time. */
-function listDays(pauseLog, firstMs, lastMs) {
+/**
+ * @typedef {object} ConsumptionDay One local day. It has no date, because the forecast reads two
+ *   years of days after every save and formatting them is slow.
+ * @property {number} midnightMs The instant at which the day starts.
+ * @property {number} startMs The day's start in operating time.
+ * @property {number} endMs The day's end in operating time.
+ * @property {number} amountKg
+ * @property {boolean} isEstimated
+ */
+
+function listEmptyDays(pauseLog, firstMs, lastMs) {
   const days = [];
   const cursor = new Date(firstMs);
-  let startMs = toOperatingMs(pauseLog, cursor.setHours(0, 0, 0, 0));
-  while (cursor.getTime() <= lastMs) {
-    const date = toCalendarDate(cursor);
-    const endMs = toOperatingMs(pauseLog, cursor.setHours(24, 0, 0, 0));
-    days.push({ date, startMs, endMs, amountKg: 0, isEstimated: false });
+  let midnightMs = cursor.setHours(0, 0, 0, 0);
+  let startMs = toOperatingMs(pauseLog, midnightMs);
+  while (midnightMs <= lastMs) {
+    const nextMidnightMs = cursor.setHours(24, 0, 0, 0);
+    const endMs = toOperatingMs(pauseLog, nextMidnightMs);
+    days.push({ midnightMs, startMs, endMs, amountKg: 0, isEstimated: false });
+    midnightMs = nextMidnightMs;
     startMs = endMs;
   }
   return days;
@@ -35,14 +46,11 @@ function distributeSegments(days, segments) {
 }
 
 /** After the last reading or refill, the hopper's content burns at the latest rate. */
-function addProjectedConsumption(days, { burnLog, pauseLog, lastFuelEvent, levelKg }, untilMs) {
-  const rateKgPerDay =
-    burnLog.rateKgPerDay ??
-    advanceRateWindow(burnLog.refillWindow, lastFuelEvent.timeMs, pauseLog) ??
-    0;
-  const eventMs = lastFuelEvent.operatingMs;
-  const endMs = toOperatingMs(pauseLog, untilMs);
-  let remainingKg = levelKg ?? lastFuelEvent.refillKg;
+function addProjectedConsumption(days, timeline, untilMs) {
+  const { levelKg, rateKgPerDay } = estimateHopperState(timeline);
+  const eventMs = timeline.lastFuelEvent.operatingMs;
+  const endMs = Math.max(eventMs, toOperatingMs(timeline.pauseLog, untilMs));
+  let remainingKg = levelKg;
   for (const day of days) {
     if (day.endMs <= eventMs || day.endMs === day.startMs) continue;
     const durationMs = Math.min(day.endMs, endMs) - Math.max(day.startMs, eventMs);
@@ -53,18 +61,26 @@ function addProjectedConsumption(days, { burnLog, pauseLog, lastFuelEvent, level
   }
 }
 
-/** Returns the timeline's consumption on each local date from `fromMs` to `untilMs`. */
-export function listDailyConsumption(timeline, fromMs, untilMs) {
+/** @returns {ConsumptionDay[]} The days from `fromMs`, or the first record, to `untilMs`. */
+export function listConsumptionDays(timeline, fromMs, untilMs) {
   const segments = listConsumptionSegments(timeline.burnLog);
   if (segments.length === 0) return [];
   const firstFuelEvent = timeline.events.find(
     ({ kind }) => kind === "reading" || kind === "refill",
   );
-  const lastMs = Math.max(untilMs, timeline.lastFuelEvent.timeMs);
-  const days = listDays(timeline.pauseLog, Math.max(fromMs, firstFuelEvent.timeMs), lastMs);
+  const days = listEmptyDays(timeline.pauseLog, Math.max(fromMs, firstFuelEvent.timeMs), untilMs);
   distributeSegments(days, segments);
-  addProjectedConsumption(days, timeline, lastMs);
-  return days.map(({ date, amountKg, isEstimated }) => ({ date, amountKg, isEstimated }));
+  addProjectedConsumption(days, timeline, untilMs);
+  return days;
+}
+
+/** Converts ConsumptionDay objects to the entries that computeDailyConsumption returns. */
+export function toDailyConsumption(days) {
+  return days.map(({ midnightMs, amountKg, isEstimated }) => ({
+    date: toCalendarDate(new Date(midnightMs)),
+    amountKg,
+    isEstimated,
+  }));
 }
 
 /**
@@ -75,5 +91,6 @@ export function listDailyConsumption(timeline, fromMs, untilMs) {
  *   Empty until there are two such records. A paused day is a measured 0.
  */
 export function computeDailyConsumption(dataset, now) {
-  return listDailyConsumption(buildTimeline(dataset, getRecordCutoffMs(now)), 0, now.getTime());
+  const timeline = buildTimeline(dataset, getRecordCutoffMs(now));
+  return toDailyConsumption(listConsumptionDays(timeline, 0, now.getTime()));
 }

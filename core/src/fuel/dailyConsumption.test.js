@@ -29,7 +29,7 @@ describe("computeDailyConsumption from readings", () => {
     expect(computeDays([buildReading(0, 90)], 3)).toEqual([]);
   });
 
-  test("spreads the fuel evenly between two readings at noon", () => {
+  test("distributes the fuel evenly between two readings at noon", () => {
     expect(computeDays(READINGS, 5).map((day) => day.amountKg)).toEqual([5, 10, 10, 10, 10, 5]);
   });
 
@@ -49,7 +49,7 @@ describe("computeDailyConsumption from readings", () => {
     expect(sumAmountsKg(computeDays(READINGS, 100))).toBeCloseTo(150);
   });
 
-  test("does not add up the noise of readings that rise and fall", () => {
+  test("does not accumulate the noise of readings that rise and fall", () => {
     const records = [100, 95, 100, 95, 100, 90].map((level, day) => buildReading(day, level));
     expect(sumAmountsKg(computeDays(records, 5))).toBeCloseTo(10);
   });
@@ -73,10 +73,12 @@ describe("computeDailyConsumption between readings over 14 days apart", () => {
     ...buildRefillSeries({ startDay: 12, count: 10, amountKg: 30 }),
   ];
 
-  test("follows the refills", () => {
+  test.each([
+    [5, 15],
+    [15, 30],
+  ])("follows the refills on day %d, at %d kg", (dayIndex, amountKg) => {
     const days = computeDays([...records, buildReading(22, 40)], 22);
-    expectDay(days, 5, { amountKg: 15, isEstimated: false });
-    expectDay(days, 15, { amountKg: 30, isEstimated: false });
+    expectDay(days, dayIndex, { amountKg, isEstimated: false });
   });
 
   test.each([0, 150])("sums to the fuel burned when the level ends at %d kg", (level) => {
@@ -96,6 +98,13 @@ describe("computeDailyConsumption from refills alone", () => {
   test("measures refills that are three weeks apart", () => {
     const days = computeDays(buildBagHistory(threeWeeklyRefills), 80);
     expectDay(days, 60, { amountKg: 6, isEstimated: false });
+  });
+
+  test("treats refills two hours apart as one", () => {
+    const mainRefills = { startDay: 5, count: 4, intervalDays: 5, amountKg: 90 };
+    const extraRefills = { ...mainRefills, startDay: 5 + 2 / 24, amountKg: 15 };
+    const days = computeDays(buildBagHistory(mainRefills, extraRefills), 21);
+    expectDay(days, 10, { amountKg: 21, isEstimated: false });
   });
 
   test("estimates the days before the first refill", () => {
@@ -139,7 +148,7 @@ describe("computeDailyConsumption with a pause", () => {
     expectDay(computeDays(records, 32), 15, { amountKg: 0, isEstimated: false });
   });
 
-  test("spreads the fuel over the days on which the boiler ran", () => {
+  test("distributes the fuel over the days on which the boiler ran", () => {
     expectDay(computeDays(records, 32), 31, { amountKg: 10, isEstimated: false });
   });
 

@@ -3,7 +3,7 @@
  * @property {"reading" | "refill" | "pauseStart" | "pauseEnd"} kind
  * @property {object} record
  * @property {number} timeMs
- * @property {number} refillKg 0 unless the event is a refill.
+ * @property {number} refillKg 0 unless the event is a refill. addRefill adds merged refills to it.
  * @property {number | null} levelKg The level observed right after the event, if any.
  * @property {number} operatingMs `timeMs` on a clock that stops during pauses.
  * @property {number} forgottenPauseCount Pauses ended by a record, up to and including this event.

@@ -5,14 +5,24 @@ import { buildDataset, buildReading, buildRefill, getDayInstant } from "../../te
 import { historyArbitrary } from "../../test/fuelArbitraries.js";
 import { planAlerts } from "../alerts/index.js";
 import { addCalendarDays } from "../dates/index.js";
+import { computeSeasonOutlook } from "../forecast/index.js";
 import { createDataset, listRecords } from "../records/index.js";
+import { computeTrends } from "../trends/index.js";
 import { computeDailyConsumption, computeFuelStatus } from "./index.js";
 
 const computeResults = (dataset, now) => [
   computeFuelStatus(dataset, now),
-  ...computeDailyConsumption(dataset, now),
-  ...planAlerts(dataset, now),
+  computeDailyConsumption(dataset, now),
+  planAlerts(dataset, now),
+  computeSeasonOutlook(dataset, now),
+  computeTrends(dataset, now, "season"),
 ];
+
+/** Returns every number and Date that is nested in `value`, as numbers. */
+function listFigures(value) {
+  if (typeof value === "number" || value instanceof Date) return [Number(value)];
+  return value && typeof value === "object" ? Object.values(value).flatMap(listFigures) : [];
+}
 
 const burnStep = fc.record({
   gapDays: fc.constantFrom(0.01, 1, 4, 20),
@@ -63,9 +73,16 @@ test("record order does not change a result", () => {
 
 test("no figure is NaN or infinite", () => {
   assertProperty(historyArbitrary, ({ dataset, now }) => {
-    const values = computeResults(dataset, now).flatMap(Object.values);
-    const figures = values.filter((value) => typeof value === "number" || value instanceof Date);
-    expect(figures.filter((figure) => !Number.isFinite(Number(figure)))).toEqual([]);
+    const figures = listFigures(computeResults(dataset, now));
+    expect(figures.filter((figure) => !Number.isFinite(figure))).toEqual([]);
+  });
+});
+
+test("the calculations do not read the type of a record", () => {
+  const omitType = (key, value) => (key === "type" ? undefined : value);
+  assertProperty(historyArbitrary, ({ dataset, now }) => {
+    const untypedDataset = JSON.parse(JSON.stringify(dataset, omitType));
+    expect(computeResults(untypedDataset, now)).toEqual(computeResults(dataset, now));
   });
 });
 

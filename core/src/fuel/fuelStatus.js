@@ -1,7 +1,6 @@
 import { MS_PER_DAY } from "../dates/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
-import { computeDaysLeft, createFuelProjection, projectInventoryDays } from "./fuelProjection.js";
-import { hasActivePause } from "./pauseLog.js";
+import { computeDaysLeft, createFuelProjection, projectInventory } from "./fuelProjection.js";
 import { projectLevelKg } from "./timeline.js";
 
 /**
@@ -21,7 +20,7 @@ import { projectLevelKg } from "./timeline.js";
  * @property {"burnRate" | "forecast" | null} inventoryAlertSource Null when the alert is "ok".
  * @property {number | null} inventoryAlertDaysLeft The days left that raised the order alert, from
  *   either source. Unlike `totalDaysLeft`, it keeps falling once the hopper is projected empty.
- * @property {number | null} forecastDaysLeft Null without a forecast.
+ * @property {number | null} forecastDaysLeft Null without a forecast, or beyond its last day.
  * @property {Date | null} lastReadingAt A refill to the top counts as a reading.
  * @property {boolean} isPaused
  * @property {boolean} isLevelStale The latest reading is 7 or more days old, and no pause is active.
@@ -36,16 +35,16 @@ function getHopperAlert({ hopperCapacity, hopperNowPct, hopperSoonDays }, levelK
   return daysLeft !== null && daysLeft <= hopperSoonDays ? "soon" : "ok";
 }
 
-function getOrderAlert({ orderNowDays, orderSoonDays }, daysLeftBySource, isPaused) {
-  const { burnRate, forecast } = daysLeftBySource;
-  const mainSource = forecast !== null && (burnRate === null || isPaused) ? "forecast" : "burnRate";
+function getOrderAlert({ orderNowDays, orderSoonDays }, inventoryBySource, isBurning) {
+  const hasForecast = inventoryBySource.forecast.daysLeft !== null;
+  const mainSource = hasForecast && !isBurning ? "forecast" : "burnRate";
   const rules = [
     { state: "now", source: mainSource, maxDays: orderNowDays },
     { state: "soon", source: mainSource, maxDays: orderSoonDays },
     { state: "soon", source: "forecast", maxDays: orderSoonDays },
   ];
   for (const { state, source, maxDays } of rules) {
-    const daysLeft = daysLeftBySource[source];
+    const { daysLeft } = inventoryBySource[source];
     if (daysLeft !== null && daysLeft <= maxDays) return { state, source, daysLeft };
   }
   return { state: "ok", source: null, daysLeft: null };
@@ -53,14 +52,13 @@ function getOrderAlert({ orderNowDays, orderSoonDays }, daysLeftBySource, isPaus
 
 /** @returns {FuelStatus} The status at `date` if nothing more is logged. */
 export function projectFuelStatus(projection, date) {
-  const { settings, timeline, storageKg } = projection;
+  const { settings, timeline, isPaused, storageKg } = projection;
   const { rateKgPerDay, rateSource, lastReading, readingSpans } = timeline.burnLog;
-  const isPaused = hasActivePause(timeline.pauseLog);
   const hopperLevelKg = projectLevelKg(timeline, date.getTime());
   const hopperDaysLeft = computeDaysLeft(hopperLevelKg, rateKgPerDay);
   const totalKg = storageKg + (hopperLevelKg ?? 0);
-  const daysLeftBySource = projectInventoryDays(projection, date);
-  const orderAlert = getOrderAlert(settings, daysLeftBySource, isPaused);
+  const inventoryBySource = projectInventory(projection, date);
+  const orderAlert = getOrderAlert(settings, inventoryBySource, rateKgPerDay > 0 && !isPaused);
   const readingAgeDays = lastReading ? (date.getTime() - lastReading.timeMs) / MS_PER_DAY : 0;
   return {
     hopperLevelKg,
@@ -75,7 +73,7 @@ export function projectFuelStatus(projection, date) {
     inventoryAlert: orderAlert.state,
     inventoryAlertSource: orderAlert.source,
     inventoryAlertDaysLeft: orderAlert.daysLeft,
-    forecastDaysLeft: daysLeftBySource.forecast,
+    forecastDaysLeft: inventoryBySource.forecast.daysLeft,
     lastReadingAt: lastReading && new Date(lastReading.timeMs),
     isPaused,
     isLevelStale: !isPaused && readingAgeDays >= STALE_LEVEL_DAYS,

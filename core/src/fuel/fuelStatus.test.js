@@ -108,6 +108,17 @@ describe("inventoryAlert from the burn rate", () => {
     expect(status.inventoryAlert).toBe("ok");
   });
 
+  test.each([
+    ["null", [buildReading(5, 0)]],
+    ["0", [buildReading(0, 0), buildReading(5, 0)]],
+  ])("is now with no fuel at all when the burn rate is %s", (_, records) => {
+    expect(computeStatus(records, 5, { startingInventoryKg: 0 }).inventoryAlert).toBe("now");
+  });
+
+  test("is ok with an empty storage while the level is unknown", () => {
+    expect(computeStatus([], 0, { startingInventoryKg: 0 }).inventoryAlert).toBe("ok");
+  });
+
   test("applies during a pause when there is no forecast", () => {
     const records = [...READINGS, buildBoilerPause(5, null)];
     expect(computeStatus(records, 50, { startingInventoryKg: 100 }).inventoryAlert).toBe("soon");
@@ -122,7 +133,7 @@ describe("inventoryAlert from the forecast", () => {
     buildStorageCount(endDay, totalKg - 150),
   ];
 
-  test("brings soon forward in autumn", () => {
+  test("is soon before the burn rate's threshold in autumn", () => {
     expect(computeStatus(buildHistory(OCTOBER_TWENTIETH, 690), OCTOBER_TWENTIETH)).toMatchObject({
       totalDaysLeft: 23,
       inventoryAlert: "soon",
@@ -130,7 +141,7 @@ describe("inventoryAlert from the forecast", () => {
     });
   });
 
-  test("does not bring now forward while there is a burn rate", () => {
+  test("does not raise now while there is a burn rate", () => {
     const records = buildHistory(OCTOBER_TWENTIETH, 690);
     const status = computeStatus(records, OCTOBER_TWENTIETH, {
       orderSoonDays: 22,
@@ -163,6 +174,22 @@ describe("inventoryAlert from the forecast", () => {
     const records = buildHistory(40, 1500);
     const expectedDays = computeStatus(records, 40).forecastDaysLeft - 10;
     expect(computeStatus(records, 50).forecastDaysLeft).toBe(expectedDays);
+  });
+
+  test("is ok 350 days after the last record when the inventory lasts for years", () => {
+    expect(computeStatus(buildHistory(0, 20_000), 350).inventoryAlert).toBe("ok");
+  });
+
+  test("does not assume a full hopper when only refills are logged", () => {
+    // 100 kg in the hopper and 440 kg in storage last 18 days.
+    const refills = buildRefillSeries({ startDay: 1, count: 30, amountKg: 30 });
+    const records = [buildReading(0, 100), ...refills, buildStorageCount(30, 440)];
+    expect(computeStatus(records, 30, { hopperCapacity: 500 }).inventoryAlert).toBe("soon");
+  });
+
+  test("does not count paused days toward the minimum history", () => {
+    const records = [...READINGS, buildBoilerPause(5, null), buildDelivery(60, 15)];
+    expect(computeStatus(records, 60, { startingInventoryKg: 0 }).forecastDaysLeft).toBeNull();
   });
 
   describe("during a pause from May with 600 kg", () => {

@@ -17,7 +17,7 @@ describe("computeHopperLevelAt", () => {
     expect(computeLevel([...READINGS, buildRefill(13, 30)], 13)).toBe(40);
   });
 
-  test("stops at 0", () => {
+  test("clamps the level to 0", () => {
     expect(computeLevel(READINGS, 20)).toBe(0);
   });
 
@@ -33,7 +33,7 @@ describe("computeHopperLevelAt", () => {
     expect(computeLevel([buildReading(0, 140)], 0, { hopperCapacity: 100 })).toBe(100);
   });
 
-  test("leaves a reading above the capacity unchanged", () => {
+  test("does not modify a reading above the capacity", () => {
     const reading = buildReading(0, 140);
     computeLevel([reading], 0, { hopperCapacity: 100 });
     expect(reading.level).toBe(140);
@@ -52,11 +52,11 @@ describe("computeHopperLevelAt", () => {
     expect(computeLevel([buildReading(0, 90), buildRefill(2, 30)], 10)).toBe(120);
   });
 
-  test("takes a refill to the top as a reading", () => {
+  test("treats a refill to the top as a reading", () => {
     expect(computeLevel([...READINGS, buildRefill(6, 15, { levelAfterKg: 150 })], 6)).toBe(150);
   });
 
-  test("takes a refill without levelAfterKg as an ordinary refill", () => {
+  test("treats a refill without levelAfterKg as an ordinary refill", () => {
     const refill = buildRefill(6, 15, { levelAfterKg: undefined });
     expect(computeLevel([...READINGS, refill], 6)).toBe(95);
   });

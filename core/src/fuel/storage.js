@@ -1,14 +1,6 @@
 import { parseCalendarDate } from "../dates/index.js";
-import { excludeDeleted, MAX_AMOUNT_KG } from "../records/index.js";
+import { findNewest, MAX_AMOUNT_KG } from "../records/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
-
-function findLatestCount(storageCounts) {
-  const getSortKey = ({ at, createdAt, id }) => `${at} ${createdAt} ${id}`;
-  return excludeDeleted(storageCounts).reduce(
-    (latest, count) => (latest && getSortKey(latest) > getSortKey(count) ? latest : count),
-    null,
-  );
-}
 
 /** `timeField` is "at" or "date". A record without `createdAt` is unsaved, and so the newest. */
 function isAfterCount(record, count, timeField) {
@@ -19,7 +11,7 @@ function isAfterCount(record, count, timeField) {
 
 /** Returns the fuel in storage in kg, never below 0. The hopper's content is not included. */
 export function computeStorageKg({ settings, deliveries, refills, storageCounts }) {
-  const count = findLatestCount(storageCounts);
+  const count = findNewest(storageCounts, "at");
   let storageKg = count ? count.amountKg : settings.startingInventoryKg;
   for (const delivery of deliveries) {
     if (!delivery.deleted && isAfterCount(delivery, count, "date")) storageKg += delivery.amount;
@@ -39,7 +31,7 @@ export function computeStorageKg({ settings, deliveries, refills, storageCounts 
 export function computeRefillLimitKg(dataset, { id, at }) {
   const savedRefill = dataset.refills.find((refill) => refill.id === id && !refill.deleted);
   const draft = { at: new Date(at).toISOString(), createdAt: savedRefill?.createdAt };
-  if (!isAfterCount(draft, findLatestCount(dataset.storageCounts), "at")) return MAX_AMOUNT_KG;
+  if (!isAfterCount(draft, findNewest(dataset.storageCounts, "at"), "at")) return MAX_AMOUNT_KG;
 
   const refills = dataset.refills.filter((refill) => refill !== savedRefill);
   const availableKg = computeStorageKg({ ...dataset, refills });
@@ -48,13 +40,10 @@ export function computeRefillLimitKg(dataset, { id, at }) {
 
 /** Returns the time of the latest storage count or delivery, or 0 without either. */
 export function findLastStorageEventMs({ deliveries, storageCounts }) {
-  const count = findLatestCount(storageCounts);
-  const deliveryDate = excludeDeleted(deliveries).reduce(
-    (latestDate, { date }) => (date > latestDate ? date : latestDate),
-    "",
-  );
+  const count = findNewest(storageCounts, "at");
+  const delivery = findNewest(deliveries, "date");
   return Math.max(
     count ? Date.parse(count.at) : 0,
-    deliveryDate ? parseCalendarDate(deliveryDate).getTime() : 0,
+    delivery ? parseCalendarDate(delivery.date).getTime() : 0,
   );
 }

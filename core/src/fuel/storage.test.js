@@ -97,7 +97,7 @@ describe("computeRefillLimitKg", () => {
     expect(computeLimit([buildStorageCount(5, 20)], { at: getDayInstant(5) })).toBeCloseTo(20);
   });
 
-  test("gives no credit for a refill that is moved from before the count to after it", () => {
+  test("does not add the amount of a refill that is moved from before the count to after it", () => {
     const refill = buildRefill(4, 30);
     const movedRefill = { id: refill.id, at: getTimestamp(6) };
     expect(computeLimit([refill, buildStorageCount(5, 100)], movedRefill)).toBeCloseTo(100);

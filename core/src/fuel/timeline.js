@@ -113,13 +113,15 @@ export function findActivePause(dataset, now) {
 
 /**
  * @param {object} dataset
- * @param {{ type: "refill" | "reading", at: string, level?: number }} draft
+ * @param {{ type: "refill" | "reading", id?: string, at: string, level?: number }} draft
  * @returns {object | null} The open BoilerPause record that saving `draft` ends. Close it with
  *   `endedAt` equal to `draft.at`, which marks it as forgotten.
  */
 export function findPauseEndedBy(dataset, draft) {
   const event = { kind: draft.type, timeMs: new Date(draft.at).getTime(), levelKg: draft.level };
-  const timeline = buildRecentTimeline(dataset, event.timeMs);
+  // An edited reading is not compared with its own saved level.
+  const readings = dataset.readings.filter((reading) => reading.id !== draft.id);
+  const timeline = buildRecentTimeline({ ...dataset, readings }, event.timeMs);
   if (!isPauseEndingEvent(timeline, event)) return null;
   return timeline.pauseLog.activePauses.find((pause) => !pause.endedAt) ?? null;
 }

@@ -15,8 +15,9 @@ export function sortNewestFirst(records, timeField) {
 export function findNewest(records, timeField) {
   let newestRecord = null;
   for (const record of excludeDeleted(records)) {
-    if (!newestRecord || compareNewestFirst(record, newestRecord, timeField) < 0)
+    if (!newestRecord || compareNewestFirst(record, newestRecord, timeField) < 0) {
       newestRecord = record;
+    }
   }
   return newestRecord;
 }

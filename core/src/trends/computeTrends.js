@@ -1,5 +1,6 @@
 import { addCalendarDays, getSeason, parseCalendarDate, toCalendarDate } from "../dates/index.js";
-import { listDailyConsumption } from "../fuel/dailyConsumption.js";
+import { sumConsumptionKg } from "../fuel/consumptionSegments.js";
+import { listConsumptionDays, toDailyConsumption } from "../fuel/dailyConsumption.js";
 import { buildRecentTimeline, getRecordCutoffMs } from "../fuel/timeline.js";
 import { excludeDeleted } from "../records/index.js";
 import { sumCostsByCurrency } from "../units/index.js";
@@ -7,7 +8,6 @@ import {
   compareWithLastYear,
   COMPARISON_OFFSET_DAYS,
   listRollingRates,
-  sumAmounts,
 } from "./consumptionStatistics.js";
 import { listPriceSeries } from "./prices.js";
 
@@ -19,7 +19,8 @@ const DAY_COUNT_BY_RANGE = { "30d": 30, "90d": 90 };
 function listDaysSinceLastYear(dataset, startDate, now) {
   const firstDate = addCalendarDays(startDate, -COMPARISON_OFFSET_DAYS - 1);
   const timeline = buildRecentTimeline(dataset, getRecordCutoffMs(now));
-  return listDailyConsumption(timeline, parseCalendarDate(firstDate).getTime(), now.getTime());
+  const firstMs = parseCalendarDate(firstDate).getTime();
+  return toDailyConsumption(listConsumptionDays(timeline, firstMs, now.getTime()));
 }
 
 function computeSeasonSpend(deliveries, season) {
@@ -54,7 +55,7 @@ export function computeTrends(dataset, now, range) {
     endDate: today,
     dailyConsumption,
     burnRates: listRollingRates(completeDays, startDate),
-    totalBurnedKg: sumAmounts(dailyConsumption),
+    totalBurnedKg: sumConsumptionKg(dailyConsumption),
     lastYearChangePercent: compareWithLastYear(completeDays, startDate, today),
     seasonSpend: computeSeasonSpend(dataset.deliveries, season),
     priceSeries: listPriceSeries(dataset),

@@ -53,7 +53,7 @@ describe("computeTrends burn rate", () => {
     expect(runTrends(records).burnRates[0].rateKgPerDay).toBeCloseTo(15);
   });
 
-  test("leaves out the partial first day and today", () => {
+  test("excludes the partial first day and today", () => {
     const { burnRates } = runTrends(buildDailyRefills(-4, 0, 10));
     expect(burnRates.map((point) => point.rateKgPerDay)).toEqual([10, 10, 10]);
   });
@@ -74,7 +74,7 @@ describe("computeTrends comparison with last year", () => {
     expect(runTrends(records).lastYearChangePercent).toBeCloseTo(-25);
   });
 
-  test("leaves the days since the last record out of both years", () => {
+  test("excludes the days since the last record from both years", () => {
     const records = [...lastYearRefills, ...buildDailyRefills(-60, -7, 40)];
     expect(runTrends(records).lastYearChangePercent).toBeCloseTo(100);
   });

@@ -1,14 +1,11 @@
 import { countCalendarDays } from "../dates/index.js";
+import { sumConsumptionKg } from "../fuel/consumptionSegments.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
 
 const ROLLING_WINDOW_DAYS = 7;
 export const COMPARISON_OFFSET_DAYS = 365;
 /** Leaves room in a 30-day period for the estimated days after a weekly reading. */
 const MIN_COMPARED_SHARE = 0.7;
-
-export function sumAmounts(days) {
-  return days.reduce((totalKg, day) => totalKg + day.amountKg, 0);
-}
 
 /**
  * Returns, for each recorded date from `startDate`, the mean of the recorded days in the week that
@@ -20,7 +17,7 @@ export function listRollingRates(days, startDate) {
     const windowDays = days
       .slice(Math.max(0, index + 1 - ROLLING_WINDOW_DAYS), index + 1)
       .filter((day) => !day.isEstimated);
-    return [{ date, rateKgPerDay: sumAmounts(windowDays) / windowDays.length }];
+    return [{ date, rateKgPerDay: sumConsumptionKg(windowDays) / windowDays.length }];
   });
 }
 
@@ -39,8 +36,8 @@ export function compareWithLastYear(days, startDate, today) {
     currentDays.push(day);
     lastYearDays.push(lastYearDay);
   }
-  const lastYearKg = sumAmounts(lastYearDays);
+  const lastYearKg = sumConsumptionKg(lastYearDays);
   const minDayCount = MIN_COMPARED_SHARE * countCalendarDays(startDate, today);
   if (currentDays.length < minDayCount || lastYearKg < AMOUNT_TOLERANCE_KG) return null;
-  return 100 * (sumAmounts(currentDays) / lastYearKg - 1);
+  return 100 * (sumConsumptionKg(currentDays) / lastYearKg - 1);
 }
