@@ -28,7 +28,7 @@ const buildDamageFailure = (detail) => ({ error: { code: "damaged", detail } });
 
 /** Returns `{ file }` if everything but the individual records is valid, else `{ error }`. */
 function parseFile(text) {
-  if (exceedsByteLimit(text, MAX_BACKUP_BYTES)) return buildFailure("tooLarge");
+  if (exceedsByteLimit(text, MAX_BACKUP_BYTES)) return buildFailure("fileTooLarge");
   let file;
   try {
     // trimStart also removes a byte order mark.
@@ -43,7 +43,7 @@ function parseFile(text) {
   }
   const { error } = fileSchema.validate(file);
   if (error) return buildDamageFailure(error.message);
-  return file.records.length > MAX_RECORD_COUNT ? buildFailure("tooLarge") : { file };
+  return file.records.length > MAX_RECORD_COUNT ? buildFailure("tooManyRecords") : { file };
 }
 
 /** Resolves to a message that names the first invalid record, or to null. */

@@ -75,8 +75,8 @@ test.each([
   ["a repeated id", "damaged", buildFileText({ records: [SETTINGS, READING, READING] })],
   ["missing settings", "damaged", buildFileText({ records: [READING] })],
   ["a later version", "newerFormat", buildFileText({ version: 2, records: {} })],
-  ["too many records", "tooLarge", buildFileText({ records: Array(MAX_RECORD_COUNT + 1) })],
-  ["too many bytes", "tooLarge", " ".repeat(MAX_BACKUP_BYTES + 1)],
+  ["too many records", "tooManyRecords", buildFileText({ records: Array(MAX_RECORD_COUNT + 1) })],
+  ["too many bytes", "fileTooLarge", " ".repeat(MAX_BACKUP_BYTES + 1)],
 ])("parseBackup refuses %s as %s", async (_description, code, text) => {
   expect(await parseBackup(text)).toEqual({ error: expect.objectContaining({ code }) });
 });

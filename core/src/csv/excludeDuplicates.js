@@ -1,7 +1,7 @@
 import { toCalendarDate } from "../dates/index.js";
-import { excludeDeleted } from "../records/index.js";
+import { excludeDeleted, normalizeSupplierName } from "../records/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
-import { getSupplierKey, memoizeByText } from "./cells/text.js";
+import { memoizeByText } from "./cells/text.js";
 import { isDefaultInstant } from "./cells/times.js";
 
 const MINUTE_PREFIX_LENGTH = "YYYY-MM-DDTHH:mm".length;
@@ -12,20 +12,25 @@ const HOPPER_RULES = [
   { getKey: ({ at }) => at.slice(0, MINUTE_PREFIX_LENGTH) },
   {
     getKey: ({ at }) => toCalendarDate(new Date(at)),
-    acceptsRecord: ({ at }) => isDefaultInstant(new Date(at)),
+    acceptsImportedRecord: ({ at }) => isDefaultInstant(new Date(at)),
   },
 ];
 
 function createDeliveryRules(suppliers) {
   const nameById = new Map(suppliers.map(({ id, name }) => [id, name]));
-  const getNameKey = memoizeByText(getSupplierKey);
+  const getNameKey = memoizeByText(normalizeSupplierName);
   const getName = ({ supplierName, supplierId }) => supplierName ?? nameById.get(supplierId) ?? "";
-  const getCostKey = ({ date, costMinor, currency }) => `${date} ${costMinor} ${currency}`;
+  const getCostKey = ({ date, costMinor }) => `${date} ${costMinor}`;
+  const getExactKey = (delivery) =>
+    `${getCostKey(delivery)} ${delivery.currency} ${getNameKey(getName(delivery))}`;
+  const getDateKey = ({ date }) => date;
+  const hasNoCost = ({ costMinor }) => costMinor === 0;
   return [
-    { getKey: (delivery) => `${getCostKey(delivery)} ${getNameKey(getName(delivery))}` },
-    // The supplier may have been renamed since the first import.
+    { getKey: getExactKey },
+    // The supplier's name or the default currency may have changed since the first import.
     { getKey: getCostKey },
-    { getKey: ({ date }) => date, acceptsRecord: ({ costMinor }) => costMinor === 0 },
+    { getKey: getDateKey, acceptsImportedRecord: hasNoCost },
+    { getKey: getDateKey, acceptsStoredRecord: hasNoCost },
   ];
 }
 
@@ -44,12 +49,15 @@ function indexRecords(records, getKey) {
 
 /** Adds both records of each pair that `rule` finds to `pairedRecords`. */
 function pairRecords(importedRecords, storedRecords, rule, pairedRecords) {
-  const { getKey, acceptsRecord = () => true } = rule;
+  const { getKey, acceptsImportedRecord = () => true, acceptsStoredRecord = () => true } = rule;
   const isUnpaired = (record) => !pairedRecords.has(record);
-  const candidates = importedRecords.filter(isUnpaired).filter(acceptsRecord);
+  const candidates = importedRecords.filter(isUnpaired).filter(acceptsImportedRecord);
   if (candidates.length === 0) return;
 
-  const storedByKey = indexRecords(storedRecords.filter(isUnpaired), getKey);
+  const storedByKey = indexRecords(
+    storedRecords.filter(isUnpaired).filter(acceptsStoredRecord),
+    getKey,
+  );
   for (const record of candidates) {
     const key = getKey(record);
     const bucket = getWeightBucket(record);

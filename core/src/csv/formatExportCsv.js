@@ -64,7 +64,8 @@ function buildHopperRow(type, record, context) {
 }
 
 function compareRows(row, otherRow) {
-  return Number(row.sortKey > otherRow.sortKey) - Number(row.sortKey < otherRow.sortKey);
+  if (row.sortKey === otherRow.sortKey) return 0;
+  return row.sortKey < otherRow.sortKey ? -1 : 1;
 }
 
 /** Returns every delivery, refill and reading, oldest first, as CSV for `locale`'s spreadsheets. */

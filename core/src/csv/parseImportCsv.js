@@ -1,9 +1,5 @@
-import {
-  describeColumns,
-  detectMapping,
-  listMappableFields,
-  listMissingFields,
-} from "./columns/detectColumns.js";
+import { describeColumns, detectMapping } from "./columns/detectColumns.js";
+import { resolveImportMapping } from "./columns/mapping.js";
 import { createRowContext } from "./format/createRowContext.js";
 import { readTable } from "./readTable.js";
 import { readRecords } from "./rows/readRecords.js";
@@ -26,11 +22,10 @@ function* runParseSteps(text, options) {
 
   const columns = describeColumns(table);
   const requestedMapping = options.mapping ?? detectMapping(columns, options.recordType);
-  const mappableFields = listMappableFields(requestedMapping, options.recordType);
-  const mapping = Object.fromEntries(
-    Object.entries(requestedMapping).filter(
-      ([field, index]) => mappableFields.includes(field) && columns[index],
-    ),
+  const existingEntries = Object.entries(requestedMapping).filter(([, index]) => columns[index]);
+  const { mapping, mappableFields, missingFields } = resolveImportMapping(
+    Object.fromEntries(existingEntries),
+    options.recordType,
   );
   const columnFields = {
     columns: columns
@@ -40,7 +35,6 @@ function* runParseSteps(text, options) {
     mappableFields,
   };
 
-  const missingFields = listMissingFields(mapping, options.recordType);
   if (missingFields.length > 0) {
     return buildResult({ ...columnFields, error: { code: "missingColumns", missingFields } });
   }
@@ -76,10 +70,4 @@ export async function parseImportCsvInBatches(text, { onProgress, ...options }) 
     step = steps.next();
   }
   return step.value;
-}
-
-/** Returns `mapping` with the column assigned to `field` alone. A null `field` ignores the column. */
-export function assignImportColumn(mapping, columnIndex, field) {
-  const otherEntries = Object.entries(mapping).filter(([, index]) => index !== columnIndex);
-  return Object.fromEntries(field ? [...otherEntries, [field, columnIndex]] : otherEntries);
 }

@@ -31,6 +31,8 @@ describe("column detection", () => {
     ["Date,kg,Shipping cost,Cost", "2025-10-01,30,5,17", ["date", "amount", null, "cost"]],
     ["Datum,kg,Betrag netto,Betrag brutto", "1.10.25,30,10,12", ["date", "amount", null, "cost"]],
     ["Date,Bags,Amount", "2025-10-01,2,$12", ["date", "amount", "cost"]],
+    ["Date,Quantity,Amount", "2025-10-01,2,12.50", ["date", "amount", "cost"]],
+    ["Date,Amount", "2025-10-01,12.50", ["date", "amount"]],
     ["Date,Type,Bags", "2025-10-01,Softwood,2", ["date", null, "amount"]],
     ["Geliefert am,kg", "01.10.2025,30", ["date", "amount"]],
   ])("chooses among %s", (header, row, expectedFields) => {
@@ -86,7 +88,7 @@ describe("column mapping", () => {
 
 describe("text fields", () => {
   test("unifies supplier names that differ by case, spaces or accent encoding", () => {
-    const names = ["Bois Énergie", " bois\u00A0 énergie ", "BOISE\u0301NERGIE"];
+    const names = ["Bois Énergie", " bois\u00A0 énergie ", "BOIS E\u0301NERGIE"];
     const text = ["Date,kg,Supplier", ...names.map((name) => `2025-10-01,30,${name}`)].join("\n");
     expect(parseField("supplierName", text)).toEqual(Array(3).fill("Bois Énergie"));
   });

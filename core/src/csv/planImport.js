@@ -6,17 +6,18 @@ import {
   listRecords,
   MAX_AMOUNT_KG,
   MAX_RECORD_COUNT,
+  normalizeSupplierName,
 } from "../records/index.js";
-import { getSupplierKey, memoizeByText } from "./cells/text.js";
+import { memoizeByText } from "./cells/text.js";
 import { excludeDuplicates } from "./excludeDuplicates.js";
 import { summarizeHistory } from "./summarizeHistory.js";
 
 /** Returns drafts of `records`, and of the suppliers that they name and `suppliers` lacks. */
 function buildDrafts(records, suppliers, createId) {
   const supplierDrafts = [];
-  const idByKey = new Map(suppliers.map(({ id, name }) => [getSupplierKey(name), id]));
+  const idByKey = new Map(suppliers.map(({ id, name }) => [normalizeSupplierName(name), id]));
   const resolveSupplierId = memoizeByText((name) => {
-    const key = getSupplierKey(name);
+    const key = normalizeSupplierName(name);
     if (!idByKey.has(key)) {
       const id = createId();
       idByKey.set(key, id);
@@ -102,6 +103,7 @@ export function planImport(dataset, records, { now, createId, keepStorage = true
   const error = findLimitError(dataset, drafts);
   return {
     drafts: error ? [] : drafts,
+    newRecords,
     newCount: newRecords.length,
     duplicateCount: records.length - newRecords.length,
     newSupplierCount: supplierDrafts.length,

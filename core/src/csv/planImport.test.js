@@ -56,6 +56,16 @@ describe("duplicates", () => {
     expect(planTextImport(importText(buildDataset(), CSV), text).newCount).toBe(1);
   });
 
+  test("a delivery matches one that was logged without a cost", () => {
+    const dataset = importText(buildDataset(), buildCsv("delivery,2025-10-01,900"));
+    expect(planTextImport(dataset, buildCsv(DELIVERY_ROW)).duplicateCount).toBe(1);
+  });
+
+  test("a delivery still matches after the default currency changed", () => {
+    const dataset = importText(buildDataset(), CSV);
+    expect(planTextImport(dataset, CSV, { currency: "CHF" }).drafts).toEqual([]);
+  });
+
   test("a delivery still matches after its supplier was renamed", () => {
     const dataset = importText(buildDataset(), CSV);
     dataset.suppliers[0].name = "Sawmill";

@@ -3,6 +3,7 @@ import { createWordMap } from "./text.js";
 
 /** Units that the owner can choose for a column whose file does not state one. */
 export const QUANTITY_UNITS = ["kg", "lb", "bag", "tonne", "shortTon"];
+export const LEVEL_UNITS = [...QUANTITY_UNITS, "percent", "fraction"];
 
 const UNIT_BY_WORD = createWordMap({
   kg: "kg kgs kilo kilos kilogram kilograms kilogramm kilogramme kilogrammes",
@@ -65,6 +66,8 @@ export function convertQuantityToKg(quantity, unit, sizes) {
       return quantity * getTonSizeKg("lb");
     case "percent":
       return (quantity * (sizes.hopperCapacityKg ?? NaN)) / 100;
+    case "fraction":
+      return quantity * (sizes.hopperCapacityKg ?? NaN);
     default:
       return NaN;
   }

@@ -41,11 +41,6 @@ export function cleanSupplierName(name) {
   return removeUnstorableCharacters(name).normalize("NFC").replace(/\s+/g, " ").trim();
 }
 
-/** Names that differ only by case or spaces have the same key. */
-export function getSupplierKey(name) {
-  return name.normalize("NFC").replace(/\s/g, "").toUpperCase();
-}
-
 /** Caches `compute` by its text argument. A column repeats few values, such as supplier names. */
 export function memoizeByText(compute) {
   const resultByText = new Map();

@@ -5,6 +5,8 @@ const DEFAULT_HOUR = 12;
 // Captures: hour, minute, second, second fraction, "a" or "p", time zone.
 const TIME_PATTERN =
   /^(\d\d?)(?:(?:[:.]| ?h ?)(\d\d)(?::(\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.? ?m\.?|uhr|h)? ?(.*)$/;
+// "0.25" is 06:00 in an unformatted spreadsheet cell, and 00:25 in German notation.
+const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 const ZONE_PATTERN = /^(?:z|utc|gmt)?(?:([-+])(0\d|1[0-4])(?::?([0-5]\d))?)?$/;
 
 function parseOffsetMinutes(zone) {
@@ -22,7 +24,7 @@ function convertTo24Hours(hour, meridiem) {
 /** Parses a normalized time, or returns null. `offsetMinutes` is null for a local time. */
 export function parseTime(text) {
   const match = TIME_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match || DAY_FRACTION_PATTERN.test(text)) return null;
   const [, hour, minute = 0, second, fraction = "", meridiem, zone] = match;
   // Without seconds, "8:00-10:00" is a range and not a UTC offset.
   if (second === undefined && zone.startsWith("-")) return null;

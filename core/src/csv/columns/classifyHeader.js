@@ -103,6 +103,7 @@ export function classifyHeader(text) {
     isCount: hasMeaning("count"),
     isUnitPrice: field === "price" && (measure !== null || hasMeaning("unitPrice", "unit", "per")),
     isInMinorUnits: hasMeaning("minorUnit"),
+    mayBeCost: tokens.join(" ") === "amount",
     mayBeFee: field === "cost" && hasMeaning("delivery") && !hasMeaning("total", "preferred"),
   };
 }

@@ -6,13 +6,6 @@ import { classifyHeader } from "./classifyHeader.js";
 
 const SAMPLE_COUNT = 20;
 
-const FIELDS_BY_RECORD_TYPE = {
-  delivery: ["date", "amount", "unit", "bagSize", "cost", "price", "currency", "supplier", "note"],
-  refill: ["date", "time", "amount", "unit", "bagSize", "filledToTop", "levelAfter", "exactTime"],
-  reading: ["date", "time", "level", "unit", "exactTime"],
-};
-const ALL_FIELDS = [...new Set(Object.values(FIELDS_BY_RECORD_TYPE).flat())];
-
 function collectSamples(rows, columnIndex) {
   const samples = [];
   for (const { cells } of rows) {
@@ -47,38 +40,39 @@ export function describeColumns({ headers, rows }) {
   });
 }
 
+/** Beside a quantity and without a cost column, an "Amount" such as 380.50 is the cost. */
+function isInvoiceAmount({ mayBeCost, samples }, columns) {
+  return (
+    mayBeCost &&
+    samples.some((cell) => /[.,]\d\d$/.test(cell)) &&
+    columns.some((other) => other.field === "amount" && !other.mayBeCost) &&
+    !columns.some((other) => ["cost", "unit"].includes(other.field))
+  );
+}
+
 /** Corrects the field of a money column by the file's other money columns. */
-function resolveField({ field, mayBeFee, isUnitPrice }, columns) {
-  const isGoodsCost = (column) => ["cost", "price"].includes(column.field) && !column.mayBeFee;
+function resolveField(column, columns) {
+  if (isInvoiceAmount(column, columns)) return "cost";
+  const { field, mayBeFee, isUnitPrice } = column;
+  const isGoodsCost = (other) => ["cost", "price"].includes(other.field) && !other.mayBeFee;
   // Beside another cost, "Delivery cost" is a transport fee.
   if (mayBeFee && columns.some(isGoodsCost)) return null;
   // Beside "Price per bag", a bare "Price" is the total.
-  const isTotal = field === "price" && !isUnitPrice && columns.some((column) => column.isUnitPrice);
+  const isTotal = field === "price" && !isUnitPrice && columns.some((other) => other.isUnitPrice);
   return isTotal ? "cost" : field;
 }
 
 /** Returns `{ [field]: columnIndex }` with the best column of each recognized field. */
 export function detectMapping(columns, recordType) {
   const mapping = {};
-  for (const { score, index } of columns) {
-    const field = resolveField(columns[index], columns);
-    if (field && !(columns[mapping[field]]?.score >= score)) mapping[field] = index;
+  for (const column of columns) {
+    const field = resolveField(column, columns);
+    if (!field) continue;
+    const bestColumn = columns[mapping[field]];
+    if (!bestColumn || column.score > bestColumn.score) mapping[field] = column.index;
   }
   if (recordType === "reading" && mapping.type === undefined) {
     mapping.level ??= mapping.levelAfter ?? mapping.amount;
   }
   return mapping;
-}
-
-export function listMappableFields(mapping, recordType) {
-  const fields = Number.isInteger(mapping.type) ? ALL_FIELDS : FIELDS_BY_RECORD_TYPE[recordType];
-  return [...(fields ?? ALL_FIELDS), "type"];
-}
-
-export function listMissingFields(mapping, recordType) {
-  const isMissing = (field) => mapping[field] === undefined;
-  const hasLevelsOnly = isMissing("type") ? recordType === "reading" : !isMissing("level");
-  const requiredFields = ["date", hasLevelsOnly ? "level" : "amount"];
-  if (!FIELDS_BY_RECORD_TYPE[recordType]) requiredFields.push("type");
-  return requiredFields.filter(isMissing);
 }

@@ -2,7 +2,12 @@ import { toCalendarDate } from "../../dates/index.js";
 import { parseCurrency } from "../cells/currencies.js";
 import { splitDateCell } from "../cells/dates.js";
 import { isBlankNumber, parseNumberCell, splitNumberCell } from "../cells/numbers.js";
-import { convertQuantityToKg, QUANTITY_UNITS, resolveTon } from "../cells/quantityUnits.js";
+import {
+  convertQuantityToKg,
+  LEVEL_UNITS,
+  QUANTITY_UNITS,
+  resolveTon,
+} from "../cells/quantityUnits.js";
 import { hasContent, memoizeByText } from "../cells/text.js";
 import { isExportHeader } from "../exportFormat.js";
 import { readQuantity } from "../rows/readQuantity.js";
@@ -43,34 +48,55 @@ function inferQuantityUnit({ columns, mapping, quantityField, parseNumber, sizes
   return unit && samples.every(isPlausible) ? unit : sizes.appUnit;
 }
 
+/** A spreadsheet saves an unformatted 75% as 0.75. */
+function hasFractionalLevels(rows, context) {
+  if (context.quantityField !== "level") return false;
+  const { measure } = context.columns[context.mapping.level];
+  if (measure && measure.unit !== "percent") return false;
+  return !rows.some((row) => context.parseNumber(getCell(row, "level", context))?.value > 1);
+}
+
 /** Chooses the unit of the quantities whose row states none. */
 function chooseQuantityUnit(rows, context, options) {
   const { measure } = context.columns[context.mapping[context.quantityField]];
-  const units = context.quantityField === "level" ? [...QUANTITY_UNITS, "percent"] : QUANTITY_UNITS;
-  const unit = resolveTon(measure?.unit ?? inferQuantityUnit(context), options.unit);
+  const units = context.quantityField === "level" ? LEVEL_UNITS : QUANTITY_UNITS;
+  const unit = hasFractionalLevels(rows, context)
+    ? "fraction"
+    : resolveTon(measure?.unit ?? inferQuantityUnit(context), options.unit);
+  const isSupported = units.includes(unit);
+  const isStatedInHeader = isSupported && unit === measure?.unit;
   const isUsed = rows.some(
     (row) =>
       !hasContent(getCell(row, "unit", context)) &&
       splitNumberCell(getCell(row, context.quantityField, context))?.label === "",
   );
   const choice = {
-    value: units.includes(unit) ? unit : null,
+    value: isSupported ? unit : null,
     options: isUsed ? units : [],
-    isAssumed: isUsed && !units.includes(measure?.unit),
+    isAssumed: isUsed && !isStatedInHeader,
   };
   return applyOverride(choice, options.quantityUnit);
 }
 
-/** Chooses the currency of the costs whose row states none: the header's, then most rows'. */
-function chooseCurrency(column, defaultCurrency) {
-  if (!column) return defaultCurrency;
+/** Returns the currency of a column's header, else that of most of its cells, else undefined. */
+function findColumnCurrency(column, defaultCurrency) {
   if (column.currencyToken) return parseCurrency(column.currencyToken, defaultCurrency);
   const currencies = column.samples.map((cell) =>
     parseCurrency(splitNumberCell(cell)?.label ?? "", defaultCurrency),
   );
   const isMajority = (currency) =>
     currencies.filter((other) => other === currency).length > currencies.length / 2;
-  return currencies.find(isMajority) ?? defaultCurrency;
+  return currencies.find(isMajority);
+}
+
+/** Chooses the currency of the costs whose row states none. Any ISO 4217 code can replace it. */
+function chooseCurrency({ columns, mapping }, options) {
+  const moneyColumns = [columns[mapping.cost], columns[mapping.price]].filter(Boolean);
+  const statedCurrency = moneyColumns
+    .map((column) => findColumnCurrency(column, options.currency))
+    .find(Boolean);
+  const isAssumed = moneyColumns.length > 0 && !statedCurrency && !("currency" in mapping);
+  return { value: statedCurrency ?? options.currency, options: [], isAssumed };
 }
 
 function choosePriceUnit(rows, context, options) {
@@ -104,10 +130,6 @@ export function createRowContext({ headers, rows }, columns, mapping, options) {
     now,
     today: toCalendarDate(now),
     sizes: { appUnit: unit, bagSizeKg, hopperCapacityKg },
-    currency: chooseCurrency(
-      columns[mapping.cost],
-      chooseCurrency(columns[mapping.price], options.currency),
-    ),
     quantityField: mapping.amount === undefined ? "level" : "amount",
     isOwnExport: isExportHeader(headers),
     splitDate: memoizeByText(splitDateCell),
@@ -117,6 +139,7 @@ export function createRowContext({ headers, rows }, columns, mapping, options) {
   format.dateOrder = chooseDateOrder(rows, context, options);
   format.decimalSeparator = chooseDecimalSeparator(rows, context, options);
   format.quantityUnit = chooseQuantityUnit(rows, context, options);
+  format.currency = chooseCurrency(context, options);
   format.priceUnit = choosePriceUnit(rows, context, options);
   return context;
 }

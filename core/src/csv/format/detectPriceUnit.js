@@ -25,7 +25,7 @@ function countPlausiblePrices(samples, priceUnit, sizes) {
  * quantity ("rowUnit") or a fixed unit. If the header does not say, the choice is the first that
  * makes the most `{ price, quantity }` samples a plausible pellet price.
  */
-export function detectPriceUnit(column, samples, { currency, sizes }) {
+export function detectPriceUnit(column, samples, { format, sizes }) {
   if (column.measure) {
     const value = resolveTon(column.measure.unit, sizes.appUnit);
     const isSupported = QUANTITY_UNITS.includes(value);
@@ -34,8 +34,10 @@ export function detectPriceUnit(column, samples, { currency, sizes }) {
   const unitCandidates = ["rowUnit", "bag", resolveTon("ton", sizes.appUnit)];
   const candidates = column.isUnitPrice ? unitCandidates : ["total", ...unitCandidates];
   const counts = candidates.map((priceUnit) =>
-    BOUNDED_CURRENCIES.includes(currency) ? countPlausiblePrices(samples, priceUnit, sizes) : 0,
+    BOUNDED_CURRENCIES.includes(format.currency.value)
+      ? countPlausiblePrices(samples, priceUnit, sizes)
+      : 0,
   );
   const value = candidates[counts.indexOf(Math.max(...counts))];
-  return { value, options: OPTIONS, isAssumed: samples.length > 0 };
+  return { value, options: OPTIONS, isAssumed: true };
 }

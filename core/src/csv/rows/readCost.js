@@ -13,10 +13,10 @@ const PER_PATTERN = /\/|\b(?:per|pro|je|par|le|la)\b/;
 
 function readCurrency(row, context) {
   const cell = getCell(row, "currency", context).trim();
-  if (cell === "") return context.currency;
+  if (cell === "") return context.format.currency.value;
   // An exported code may have been withdrawn from ISO 4217 since it was logged.
   if (context.isOwnExport && /^[A-Z]{3}$/.test(cell)) return cell;
-  const currency = parseCurrency(normalizeText(cell), context.currency);
+  const currency = parseCurrency(normalizeText(cell), context.format.currency.value);
   if (!currency) throw new RowError("unknownCurrency", "currency", cell);
   return currency;
 }

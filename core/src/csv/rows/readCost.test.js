@@ -76,3 +76,14 @@ describe("unit prices", () => {
     expect(parseField("costMinor", text, { priceUnit: "total" })).toEqual([650]);
   });
 });
+
+test.each([
+  ["Cost", "380", true],
+  ["Cost (€)", "380", false],
+  ["Cost", "380 €", false],
+  ["Cost;Currency", "380;EUR", false],
+  ["Note", "dry", false],
+])("the currency of %s with %s has isAssumed %s", (header, row, isAssumed) => {
+  const { format } = parseText(`Date;kg;${header}\n2025-10-01;900;${row}`);
+  expect(format.currency).toMatchObject({ value: "EUR", isAssumed });
+});

@@ -107,6 +107,7 @@ describe("times", () => {
   test.each([
     ["2025-03-18 25:00", "invalidTime"],
     ["2025-03-18 08:00-10:00", "invalidTime"],
+    ["2025-03-18 0.25", "invalidTime"],
     ["2027-01-20 15:01", "futureDate"],
   ])("rejects %s as %s", (value, code) => {
     expect(parseText(buildCsv(value), REFILL_OPTIONS).rowErrors).toMatchObject([{ code, value }]);

@@ -98,6 +98,13 @@ describe("hopper levels", () => {
     expect(levels).toEqual([expectedKg]);
   });
 
+  test("assumes fractions of the hopper if no percentage exceeds 1", () => {
+    expect(parseText(buildCsv("Level (%)", "1", "0.6"), { recordType: "reading" })).toMatchObject({
+      records: [{ level: 150 }, { level: 90 }],
+      format: { quantityUnit: { value: "fraction", isAssumed: true } },
+    });
+  });
+
   test("rejects a level above the capacity", () => {
     const { rowErrors } = parseText(buildCsv("Level", "151"), { recordType: "reading" });
     expect(rowErrors).toMatchObject([{ code: "levelAboveCapacity", value: "151" }]);

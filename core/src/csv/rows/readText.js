@@ -1,10 +1,5 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../../records/index.js";
-import {
-  cleanSupplierName,
-  getSupplierKey,
-  memoizeByText,
-  removeUnstorableCharacters,
-} from "../cells/text.js";
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, normalizeSupplierName } from "../../records/index.js";
+import { cleanSupplierName, memoizeByText, removeUnstorableCharacters } from "../cells/text.js";
 import { unescapeFormula } from "../exportFormat.js";
 import { getCell, RowError } from "./rowAccess.js";
 
@@ -14,7 +9,7 @@ export function createSupplierNameReader() {
   return memoizeByText((cell) => {
     const name = cleanSupplierName(unescapeFormula(cell));
     if (name.length > MAX_NAME_LENGTH) throw new RowError("supplierTooLong", "supplier", cell);
-    const key = getSupplierKey(name);
+    const key = normalizeSupplierName(name);
     if (!nameByKey.has(key)) nameByKey.set(key, name);
     return nameByKey.get(key);
   });
