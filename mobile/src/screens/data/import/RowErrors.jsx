@@ -1,0 +1,93 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { ListRow } from "../../../components/list/ListRow.jsx";
+import { ListSection } from "../../../components/list/ListSection.jsx";
+import { radii, spacing } from "../../../constants/theme/index.js";
+import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
+import { useBottomInset } from "../../../hooks/useBottomInset.js";
+import { useColors } from "../../../hooks/useColors.js";
+import { ScreenHeading } from "../../household/ScreenHeading.jsx";
+
+const SHOWN_COUNT = 5;
+
+const getRowKey = ({ rowNumber }) => String(rowNumber);
+
+function RowErrorRow({ rowError: { rowNumber, code, value, isSkipped } }) {
+  const { t } = useLocalization();
+  return (
+    <ListRow
+      accessible
+      icon={isSkipped ? "debug-step-over" : "alert-outline"}
+      tone={isSkipped ? "neutral" : "warning"}
+      title={t("import.rows.number", { rowNumber })}
+      subtitle={t(`import.rowErrors.${code}`, { value })}
+    />
+  );
+}
+
+/** The first rejected or skipped rows. */
+export function RowErrorsSection({ rowErrors, onShowAll }) {
+  const { t, formatNumber } = useLocalization();
+  if (rowErrors.length === 0) return null;
+  return (
+    <ListSection title={t("import.rows.section")}>
+      {rowErrors.slice(0, SHOWN_COUNT).map((rowError) => (
+        <RowErrorRow key={getRowKey(rowError)} rowError={rowError} />
+      ))}
+      {rowErrors.length > SHOWN_COUNT && (
+        <ListRow
+          icon="format-list-numbered"
+          title={t("import.preview.showAllRows", { rowCount: formatNumber(rowErrors.length) })}
+          onPress={onShowAll}
+        />
+      )}
+    </ListSection>
+  );
+}
+
+/** Every rejected or skipped row. A file can have 20,000, so the list is virtualized. */
+export function RowErrorsStep({ flow }) {
+  const { t } = useLocalization();
+  const backgroundColor = useColors().surface;
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const { rowErrors } = flow.parseResult;
+
+  function renderItem({ item, index }) {
+    const isFirst = index === 0;
+    const isLast = index === rowErrors.length - 1;
+    return (
+      <View
+        style={[
+          styles.row,
+          { backgroundColor },
+          isFirst && styles.firstRow,
+          isLast && styles.lastRow,
+        ]}
+      >
+        {!isFirst && <Divider bold />}
+        <RowErrorRow rowError={item} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rowErrors}
+      renderItem={renderItem}
+      keyExtractor={getRowKey}
+      ListHeaderComponent={
+        <ScreenHeading title={t("import.rows.section")} message={t("import.rows.message")} />
+      }
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  row: { paddingHorizontal: spacing.lg },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+});
