@@ -4,6 +4,11 @@ export function findUser(database, userId) {
     .first("id", "email", "display_name as displayName");
 }
 
+/** Like findUser, and delays the user's deletion until the transaction ends. */
+export function lockUser(transaction, userId) {
+  return findUser(transaction, userId).forKeyShare();
+}
+
 /** Returns the id of the user with `email`. `displayName` applies only to a new user. */
 export async function upsertUser(database, { email, displayName, now }) {
   const [user] = await database("users")

@@ -1,4 +1,4 @@
-import { buildReading } from "@hopperwise/core/test/builders.js";
+import { buildReading, buildSettings } from "@hopperwise/core/test/builders.js";
 import { describe, expect, test } from "vitest";
 import {
   createMember,
@@ -9,7 +9,9 @@ import {
   signIn,
   syncRecords,
 } from "../../test/apiClient.js";
+import { lockTable, waitForBlockedQueries } from "../../test/concurrency.js";
 import { setUpTestBackend } from "../../test/setUpTestBackend.js";
+import { deleteAccount } from "../services/accountService.js";
 
 const backend = setUpTestBackend();
 
@@ -60,6 +62,18 @@ describe("DELETE /me", () => {
     const { client, householdId } = await createOwner(backend);
     await client.delete("/me").expect(204);
     expect(await backend.database("records").where({ household_id: householdId })).toEqual([]);
+  });
+
+  test("makes a request that overlaps the deletion return 401", async () => {
+    const { id, client } = await signIn(backend);
+    const transaction = await lockTable(backend, "users");
+    const creation = Promise.resolve(
+      client.post("/households").send({ changes: [buildSettings()] }),
+    );
+    await waitForBlockedQueries(backend, 1);
+    await deleteAccount({ database: transaction }, id);
+    await transaction.commit();
+    expect(formatOutcome(await creation)).toBe("401 unauthorized");
   });
 
   test("keeps the records that a member logged", async () => {

@@ -13,7 +13,7 @@ async function assertStillMember(transaction, { userId, household }) {
 
 /**
  * Calls `callback(transaction, household)` while holding the household's row lock. Writers take
- * this lock before any other, so they commit in revision order and do not deadlock.
+ * it before the household's other rows, so they commit in revision order and do not deadlock.
  */
 export function runWithHouseholdLock(database, session, callback) {
   return database.transaction(async (transaction) => {

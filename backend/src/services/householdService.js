@@ -6,6 +6,7 @@ import {
 } from "../repositories/householdRepository.js";
 import { deleteUnusedInvites, findNewestUsableInvite } from "../repositories/inviteRepository.js";
 import { deleteMember } from "../repositories/memberRepository.js";
+import { runWithUserLock } from "./accountService.js";
 import { findChangeError, validateChanges } from "./changeRules.js";
 import { addMember, runWithHouseholdLock, runWithHouseholdSnapshot } from "./householdAccess.js";
 import { issueInvite } from "./inviteService.js";
@@ -23,7 +24,7 @@ export async function createHousehold({ database, clock }, { userId }, { changes
   assertSettingsFirst(changes);
   const { records, invalidChanges } = validateChanges(changes);
   const now = clock.getNow();
-  return database.transaction(async (transaction) => {
+  return runWithUserLock(database, userId, async (transaction) => {
     const household = await insertHousehold(transaction, { ownerUserId: userId, now });
     await addMember(transaction, { householdId: household.id, userId, role: "owner", now });
     const push = await pushRecords(transaction, household, { records, role: "owner" });

@@ -7,6 +7,7 @@ import {
 } from "../repositories/inviteRepository.js";
 import { generateInviteCode } from "../utils/secrets.js";
 import { addMilliseconds, MS_PER_HOUR } from "../utils/time.js";
+import { runWithUserLock } from "./accountService.js";
 import {
   addMember,
   assertProActive,
@@ -37,7 +38,7 @@ export async function redeemInvite({ database, clock }, session, { code }) {
   if (session.household) throw createAlreadyInHouseholdError();
   const { userId } = session;
   const now = clock.getNow();
-  return database.transaction(async (transaction) => {
+  return runWithUserLock(database, userId, async (transaction) => {
     const invite = await findUsableInvite(transaction, code, now);
     const household = invite && (await lockHouseholdState(transaction, invite.householdId));
     if (!household || !(await markInviteUsed(transaction, code, now))) {

@@ -65,7 +65,7 @@ test("concurrent joins with one code admit one member", async () => {
   const { invite } = await createOwner(backend);
   const users = await Promise.all(Array.from({ length: 4 }, () => signIn(backend)));
   const requests = users.map((user) => joinHousehold(user, invite.code));
-  const outcomes = await countOverlappingOutcomes(backend, "users", requests);
+  const outcomes = await countOverlappingOutcomes(backend, "invites", requests);
   expect(outcomes).toEqual({ 200: 1, "404 inviteInvalid": 3 });
 });
 
