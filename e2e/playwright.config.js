@@ -1,20 +1,8 @@
 import { defineConfig } from "@playwright/test";
-import { existsSync } from "node:fs";
-import path from "node:path";
+import { findChromium } from "./support/findChromium.js";
 
 // A preview that already listens on this port is reused.
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    BROWSER_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
-    throw new Error("Chromium is not on PATH. Set CHROMIUM_PATH to its executable.");
-  return executablePath;
-}
 
 export default defineConfig({
   outputDir: "output/results",

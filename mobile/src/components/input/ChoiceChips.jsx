@@ -56,6 +56,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  gridChip: { flexGrow: 1, minWidth: 110, justifyContent: "center", paddingHorizontal: spacing.xs },
+  gridChip: {
+    flexGrow: 1,
+    flexBasis: "30%",
+    minWidth: 110,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+  },
   label: { flexShrink: 1 },
 });

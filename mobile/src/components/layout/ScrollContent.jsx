@@ -4,24 +4,30 @@ import { spacing } from "../../constants/theme/index.js";
 
 const ScrollToViewContext = createContext(null);
 
+function measureVerticalBounds(view) {
+  return new Promise((resolve) => {
+    view.measureInWindow((_x, y, _width, height) => resolve({ top: y, bottom: y + height }));
+  });
+}
+
+function computeScrollDistance(viewport, target) {
+  // An error message is under its field, so scrolling up centers it to reveal the field too.
+  if (target.top < viewport.top) return target.top - (viewport.top + viewport.bottom) / 2;
+  // A target that is taller than the viewport keeps its top edge visible.
+  return Math.min(Math.max(target.bottom - viewport.bottom, 0), target.top - viewport.top);
+}
+
 /** A scrolling column with the screen gutter and the gap between cards. */
 export function ScrollContent({ bottomPadding = spacing.lg, children }) {
   const scrollViewRef = useRef(null);
   const scrollY = useRef(0);
 
-  function scrollToView(view) {
-    scrollViewRef.current
-      ?.getNativeScrollRef()
-      .measureInWindow((_x, viewportY, _width, viewportHeight) => {
-        view.measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
-          const hiddenAbove = Math.max(viewportY - viewY, 0);
-          const hiddenBelow = Math.max(viewY + viewHeight - (viewportY + viewportHeight), 0);
-          if (hiddenAbove === 0 && hiddenBelow === 0) return;
-          // An error message is under its field, so scrolling up also reveals what is above it.
-          const distance = hiddenAbove > 0 ? -hiddenAbove - viewportHeight / 2 : hiddenBelow;
-          scrollViewRef.current?.scrollTo({ y: Math.max(scrollY.current + distance, 0) });
-        });
-      });
+  async function scrollToView(view) {
+    const views = [scrollViewRef.current.getNativeScrollRef(), view];
+    const [viewport, target] = await Promise.all(views.map(measureVerticalBounds));
+    const distance = computeScrollDistance(viewport, target);
+    if (distance !== 0)
+      scrollViewRef.current?.scrollTo({ y: Math.max(scrollY.current + distance, 0) });
   }
 
   return (

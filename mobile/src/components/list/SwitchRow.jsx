@@ -1,10 +1,9 @@
-import { Switch, View } from "react-native";
-import { useColors } from "../../hooks/useColors.js";
+import { View } from "react-native";
+import { Switch } from "react-native-paper";
 import { ListRow } from "./ListRow.jsx";
 
 /** A ListRow that toggles `value`. Screen readers get the row as one switch. */
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }) {
-  const colors = useColors();
   return (
     <ListRow
       role="switch"
@@ -14,13 +13,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }) {
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={{ pointerEvents: "none" }}>
-          <Switch
-            value={value}
-            disabled={isDisabled}
-            trackColor={{ false: colors.outline, true: colors.primary }}
-            thumbColor={colors.switchThumb}
-            ios_backgroundColor={colors.outline}
-          />
+          <Switch value={value} disabled={isDisabled} />
         </View>
       }
       {...rowProps}
