@@ -69,7 +69,18 @@ describe("an ownerOnly rejection", () => {
     expect(listReminders(member)).toEqual([]);
   });
 
-  test("after database restores lasts only until the owner uploads the record again", async () => {
+  test("yields to the owner's version even if that is older", async () => {
+    const { owner, member } = await createSharedHousehold();
+    await owner.saveRecord(REMINDER);
+    member.clock.advance(1000);
+    await member.saveRecord({ ...REMINDER, title: "Rejected title" });
+
+    await syncInOrder(member, owner, member);
+
+    expect(listReminders(member)).toMatchObject([{ title: REMINDER.title }]);
+  });
+
+  test("ends when the owner uploads the record after a second database restore", async () => {
     const { server, owner, member } = await createSharedHousehold();
     const restoreBackup = server.createBackup();
     await owner.saveRecord(REMINDER);
