@@ -6,7 +6,7 @@ import { computePriceMinor } from "../units/index.js";
  * @typedef {object} OrderPlan
  * @property {number} bagCount Whole bags.
  * @property {number} amountKg The weight of `bagCount` bags.
- * @property {{ costMinor: number, currency: string, priceDate: string } | null} cost At the price
+ * @property {{ costMinor: number, currency: string } | null} cost At the price
  *   of the last delivery that had one.
  * @property {object | null} supplier The last used Supplier record that is not archived.
  */
@@ -15,7 +15,7 @@ function estimateCost(deliveries, amountKg) {
   const delivery = findLastPricedDelivery(deliveries);
   if (!delivery) return null;
   const costMinor = Math.round(computePriceMinor(delivery, amountKg));
-  return { costMinor, currency: delivery.currency, priceDate: delivery.date };
+  return { costMinor, currency: delivery.currency };
 }
 
 /** @returns {OrderPlan} */

@@ -6,7 +6,7 @@ import {
   buildRefill,
   getDayInstant,
 } from "../../test/builders.js";
-import { computeFuelStatus, findActivePause, findPauseEndedBy } from "./index.js";
+import { computeFuelStatus, findPauseEndedBy } from "./index.js";
 
 const MAY_FIRST = 117;
 const OCTOBER_FIRST = 270;
@@ -73,24 +73,35 @@ describe("a forgotten pause", () => {
   });
 });
 
-describe("findActivePause", () => {
-  const findPause = (records, dayIndex) =>
-    findActivePause(buildDataset([...READINGS, ...records]), getDayInstant(dayIndex));
+describe("a level that is recorded minutes after the owner ended a pause", () => {
+  const dayIndex = OCTOBER_FIRST + 0.001;
+  const computeRate = (records) =>
+    computeStatus([...READINGS, CLOSED_PAUSE, ...records], dayIndex + 3).burnRateKgPerDay;
 
-  test("returns an open pause", () => {
-    expect(findPause([OPEN_PAUSE], 200)).toBe(OPEN_PAUSE);
+  test.each([
+    ["reading", [buildReading(dayIndex, 30), buildReading(dayIndex + 3, 0)]],
+    [
+      "refill to the top",
+      [buildRefill(dayIndex, 120, { levelAfterKg: 150 }), buildReading(dayIndex + 3, 120)],
+    ],
+  ])("excludes the pause's span when a %s shows 50 kg less", (_, records) => {
+    expect(computeRate(records)).toBeCloseTo(10);
   });
 
-  test("returns null from endedAt on", () => {
-    expect(findPause([CLOSED_PAUSE], OCTOBER_FIRST)).toBeNull();
+  test("keeps the pause's span when the difference is within the reading error", () => {
+    const records = [buildReading(dayIndex, 77), buildReading(dayIndex + 3, 47)];
+    expect(computeRate(records)).toBeCloseTo(11);
   });
+});
 
-  test("returns null for an open pause that a later refill ended", () => {
-    expect(findPause([OPEN_PAUSE, buildRefill(199, 15)], 200)).toBeNull();
-  });
-
-  test("returns a closed pause that contains a refill", () => {
-    expect(findPause([CLOSED_PAUSE, buildRefill(199, 15)], 200)).toBe(CLOSED_PAUSE);
+describe("isPaused", () => {
+  test.each([
+    [true, "during an open pause", [OPEN_PAUSE], 200],
+    [false, "from endedAt on", [CLOSED_PAUSE], OCTOBER_FIRST],
+    [false, "after a refill within an open pause", [OPEN_PAUSE, buildRefill(199, 15)], 200],
+    [true, "after a refill within a closed pause", [CLOSED_PAUSE, buildRefill(199, 15)], 200],
+  ])("is %s %s", (expected, _, records, dayIndex) => {
+    expect(computeStatus([...READINGS, ...records], dayIndex).isPaused).toBe(expected);
   });
 });
 
@@ -116,6 +127,11 @@ describe("findPauseEndedBy", () => {
     const reading = buildReading(200, 130);
     const dataset = buildDataset([...READINGS, OPEN_PAUSE, reading]);
     expect(findPauseEndedBy(dataset, { ...reading, level: 80 })).toBeNull();
+  });
+
+  test("returns a pause that a later refill ended for a backdated refill", () => {
+    const dataset = buildDataset([...READINGS, CLOSED_PAUSE, buildRefill(OCTOBER_FIRST, 30)]);
+    expect(findPauseEndedBy(dataset, buildRefill(OCTOBER_FIRST - 7, 30))).toBe(CLOSED_PAUSE);
   });
 
   test("returns null for a refill within a closed pause", () => {

@@ -32,7 +32,8 @@ const MAX_UNIFORM_SPAN_DAYS = 42;
 const MS_PER_HOUR = 3_600_000;
 // Bags that are logged one by one are a single refill; the first did not burn within hours.
 const REFILL_MERGE_INTERVAL_MS = 6 * MS_PER_HOUR;
-const MAX_LOGGING_DELAY_MS = MS_PER_HOUR;
+/** Entries within this interval describe one visit to the boiler, in any order. */
+export const MAX_LOGGING_DELAY_MS = MS_PER_HOUR;
 
 /** @returns {BurnLog} */
 export function createBurnLog(capacityKg, pauseLog) {
@@ -72,7 +73,7 @@ function updateRate(burnLog, rateWindow, endMs, rateSource) {
   burnLog.rateSource = rateSource;
 }
 
-function exceedsReadingError({ capacityKg }, differenceKg) {
+export function exceedsReadingError({ capacityKg }, differenceKg) {
   return differenceKg > capacityKg * MAX_READING_ERROR_SHARE + AMOUNT_TOLERANCE_KG;
 }
 

@@ -6,7 +6,7 @@
  * @property {number} refillKg 0 unless the event is a refill. addRefill adds merged refills to it.
  * @property {number | null} levelKg The level observed right after the event, if any.
  * @property {number} operatingMs `timeMs` on a clock that stops during pauses.
- * @property {number} forgottenPauseCount Pauses ended by a record, up to and including this event.
+ * @property {number} forgottenPauseCount The PauseLog's `forgottenCount` right after the event.
  * @property {number | null} rateKgPerDay The burn rate known right after the event.
  *
  * `buildTimeline` assigns the last three properties.

@@ -1,16 +1,20 @@
 import { describe, expect, test } from "vitest";
 import { buildDataset, buildReading, buildRefill, getDayInstant } from "../../test/builders.js";
-import { computeHopperLevelAt } from "./index.js";
+import { computeFuelStatus } from "./index.js";
 
 const computeLevel = (records, dayIndex, settings) =>
-  computeHopperLevelAt(buildDataset(records, settings), getDayInstant(dayIndex));
+  computeFuelStatus(buildDataset(records, settings), getDayInstant(dayIndex)).hopperLevelKg;
 
 // 10 kg/day
 const READINGS = [buildReading(0, 140), buildReading(5, 90)];
 
-describe("computeHopperLevelAt", () => {
-  test("subtracts what burned since the reading and ignores a later refill", () => {
-    expect(computeLevel([...READINGS, buildRefill(13, 30)], 12.9999)).toBeCloseTo(10);
+describe("hopperLevelKg", () => {
+  test("subtracts what burned since the reading", () => {
+    expect(computeLevel(READINGS, 13)).toBe(10);
+  });
+
+  test("ignores a later refill", () => {
+    expect(computeLevel([...READINGS, buildRefill(14, 30)], 13)).toBe(10);
   });
 
   test("adds a refill to the level that was left, not to the reading", () => {

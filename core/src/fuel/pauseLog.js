@@ -3,7 +3,7 @@
  * @property {object[]} activePauses Pause records in effect. Two devices can each start one.
  * @property {{ startMs: number, endMs: number, operatingMs: number }[]} intervals Disjoint paused
  *   intervals, oldest first. `endMs` is Infinity while a pause is active.
- * @property {number} forgottenCount Pauses that a refill or a lower reading ended.
+ * @property {number} forgottenCount Pauses during which the records show that the boiler ran.
  */
 
 /** @returns {PauseLog} */

@@ -1,5 +1,11 @@
 import { MS_PER_DAY } from "../dates/index.js";
-import { addReading, addRefill, createBurnLog } from "./burnLog.js";
+import {
+  addReading,
+  addRefill,
+  createBurnLog,
+  exceedsReadingError,
+  MAX_LOGGING_DELAY_MS,
+} from "./burnLog.js";
 import { listEvents } from "./events.js";
 import {
   createPauseLog,
@@ -44,6 +50,16 @@ function isPauseEndingEvent(timeline, { kind, timeMs, levelKg }) {
   return levelKg < (projectLevelKg(timeline, timeMs) ?? 0) - LEVEL_ROUNDING_KG;
 }
 
+/** True if the owner has just ended a pause, and `event` shows that fuel burned during it. */
+function revealsForgottenPause(timeline, event) {
+  const { pauseLog, burnLog } = timeline;
+  if (event.levelKg === null || burnLog.rateKgPerDay === null) return false;
+  const interval = pauseLog.intervals.at(-1);
+  if (!interval || event.timeMs - interval.endMs >= MAX_LOGGING_DELAY_MS) return false;
+  const missingKg = projectLevelKg(timeline, event.timeMs) + event.refillKg - event.levelKg;
+  return !hasActivePause(pauseLog) && exceedsReadingError(burnLog, missingKg);
+}
+
 function computeLevelAfterKg(timeline, event) {
   if (event.levelKg !== null) return event.levelKg;
   if (timeline.levelKg === null) return null;
@@ -53,6 +69,7 @@ function computeLevelAfterKg(timeline, event) {
 function applyFuelEvent(timeline, event) {
   const { pauseLog, burnLog } = timeline;
   if (isPauseEndingEvent(timeline, event)) endForgottenPauses(pauseLog, event);
+  else if (revealsForgottenPause(timeline, event)) pauseLog.forgottenCount += 1;
   event.operatingMs = toOperatingMs(pauseLog, event.timeMs);
   event.forgottenPauseCount = pauseLog.forgottenCount;
 
@@ -98,24 +115,9 @@ export function getRecordCutoffMs(now) {
 
 /**
  * @param {object} dataset
- * @param {Date} date
- * @returns {number | null} The level in kg from the records up to and including `date`, or null if
- *   none of them is a reading.
- */
-export function computeHopperLevelAt(dataset, date) {
-  return projectLevelKg(buildRecentTimeline(dataset, date.getTime()), date.getTime());
-}
-
-/** Returns the BoilerPause record in effect at `now`, or null. */
-export function findActivePause(dataset, now) {
-  return buildRecentTimeline(dataset, getRecordCutoffMs(now)).pauseLog.activePauses[0] ?? null;
-}
-
-/**
- * @param {object} dataset
  * @param {{ type: "refill" | "reading", id?: string, at: string, level?: number }} draft
- * @returns {object | null} The open BoilerPause record that saving `draft` ends. Close it with
- *   `endedAt` equal to `draft.at`, which marks it as forgotten.
+ * @returns {object | null} The BoilerPause record that saving `draft` ends: an open one, or one that
+ *   a later record ended. Set its `endedAt` to `draft.at`, which marks it as forgotten.
  */
 export function findPauseEndedBy(dataset, draft) {
   const event = { kind: draft.type, timeMs: new Date(draft.at).getTime(), levelKg: draft.level };
@@ -123,5 +125,7 @@ export function findPauseEndedBy(dataset, draft) {
   const readings = dataset.readings.filter((reading) => reading.id !== draft.id);
   const timeline = buildRecentTimeline({ ...dataset, readings }, event.timeMs);
   if (!isPauseEndingEvent(timeline, event)) return null;
-  return timeline.pauseLog.activePauses.find((pause) => !pause.endedAt) ?? null;
+  const hopperRecords = [...dataset.readings, ...dataset.refills];
+  const isForgotten = ({ endedAt }) => !endedAt || hopperRecords.some(({ at }) => at === endedAt);
+  return timeline.pauseLog.activePauses.find(isForgotten) ?? null;
 }
