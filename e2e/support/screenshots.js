@@ -17,6 +17,7 @@ async function emulateDevice(page, session, { viewport, insets }) {
 
 async function saveScreenshot(page, fileName, colorScheme) {
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => document.getSelection().removeAllRanges());
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { radii, spacing, TONES } from "../../constants/theme/index.js";
 import { useColors } from "../../hooks/useColors.js";
+import { useTextLayout } from "../../hooks/useTextLayout.js";
 import { AppText } from "../common/AppText.jsx";
 import { Icon } from "../common/Icon.jsx";
 import { Touchable } from "../common/Touchable.jsx";
@@ -22,12 +23,18 @@ export function AppButton({
   ...props
 }) {
   const colors = useColors();
+  const { isNarrow } = useTextLayout();
   const { foreground, background } = isDisabled ? TONES.neutral : TOKENS_BY_VARIANT[variant];
   return (
     <Touchable
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrowButton,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -55,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  narrowButton: { gap: spacing.xs, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -67,7 +67,7 @@ export function LevelInput({ title, capacityKg, value, onChange, error }) {
         />
       </View>
       <View style={styles.body}>
-        <HopperGauge percent={clampedPercent} width={isNarrow ? 96 : 124} />
+        <HopperGauge percent={clampedPercent} width={isNarrow ? 76 : 124} />
         <View style={styles.figures}>
           <View style={styles.figure}>
             <FigureInput

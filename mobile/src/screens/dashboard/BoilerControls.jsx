@@ -1,34 +1,14 @@
-import { excludeDeleted } from "@hopperwise/core";
 import { useNavigation } from "@react-navigation/native";
 import { ListRow } from "../../components/list/ListRow.jsx";
 import { ListSection } from "../../components/list/ListSection.jsx";
 import { SwitchRow } from "../../components/list/SwitchRow.jsx";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
-import { useServices } from "../../contexts/RuntimeContext.jsx";
-import { useRecordActions } from "../../hooks/store/useRecordActions.js";
-import { useDataset } from "../../hooks/store/useRecordStore.js";
+import { useBoilerPause } from "./useBoilerPause.js";
 
 export function BoilerControls({ isPaused }) {
   const { t } = useLocalization();
-  const { clock } = useServices();
-  const { boilerPauses } = useDataset();
-  const { trySaveWithUndo } = useRecordActions();
+  const { startPause, endPause } = useBoilerPause();
   const navigation = useNavigation();
-
-  function startPause() {
-    const pause = { type: "boilerPause", startedAt: clock.getNow().toISOString(), endedAt: null };
-    trySaveWithUndo([pause], t("dashboard.pauseStarted"));
-  }
-
-  // Two household members can each have started a pause while offline.
-  function endOpenPauses() {
-    const endedAt = clock.getNow().toISOString();
-    const openPauses = excludeDeleted(boilerPauses).filter((pause) => pause.endedAt === null);
-    trySaveWithUndo(
-      openPauses.map(({ type, id }) => ({ type, id, endedAt })),
-      t("dashboard.pauseEnded"),
-    );
-  }
 
   return (
     <ListSection>
@@ -43,7 +23,7 @@ export function BoilerControls({ isPaused }) {
         title={t("dashboard.boilerOff")}
         subtitle={t("dashboard.boilerOffHint")}
         value={isPaused}
-        onChange={isPaused ? endOpenPauses : startPause}
+        onChange={isPaused ? endPause : startPause}
       />
     </ListSection>
   );

@@ -79,9 +79,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xl,
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.md,
+    gap: spacing.lg + spacing.xs,
+    paddingLeft: spacing.lg + spacing.xs,
+    paddingRight: spacing.sm,
   },
   narrowCard: { gap: spacing.lg, paddingLeft: spacing.lg },
   stackedCard: { flexDirection: "column", alignItems: "flex-start" },

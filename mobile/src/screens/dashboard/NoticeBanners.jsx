@@ -5,6 +5,7 @@ import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../contexts/RuntimeContext.jsx";
 import { useAlertStore } from "../../hooks/store/useAlertStore.js";
 import { useRecordStore } from "../../hooks/store/useRecordStore.js";
+import { useBoilerPause } from "./useBoilerPause.js";
 
 /** A banner whose title, message and action label are under `notices.<name>`. */
 function Notice({ name, ...bannerProps }) {
@@ -79,7 +80,8 @@ function getLevelNoticeName(status) {
 /** Asks for the one entry that would improve the estimates most. */
 export function EstimateBanner({ status }) {
   const navigation = useNavigation();
-  if (status.isPaused) return null;
+  const { endPause } = useBoilerPause();
+  if (status.isPaused) return <Notice name="boilerOff" icon="power" onPress={endPause} />;
   if (status.isRefillMissing) {
     // The missing refill must precede the reading that it explains.
     const at = subMinutes(status.lastReadingAt, 1).toISOString();

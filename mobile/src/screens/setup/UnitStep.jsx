@@ -2,6 +2,7 @@ import { UnitOptions } from "../../components/input/UnitOptions.jsx";
 import { ListSection } from "../../components/list/ListSection.jsx";
 import { useServices } from "../../contexts/RuntimeContext.jsx";
 import { getDefaultBagSizeKg } from "../../localization/regionalDefaults.js";
+import { PelletBag } from "./PelletBag.jsx";
 import { SetupStep } from "./SetupStep.jsx";
 import { useStepForm } from "./useStepForm.js";
 
@@ -20,6 +21,7 @@ export function UnitStep({ wizard }) {
       <ListSection>
         <UnitOptions {...form.getFieldProps("unit")} />
       </ListSection>
+      <PelletBag label={form.values.unit} />
     </SetupStep>
   );
 }
