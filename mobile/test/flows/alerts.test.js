@@ -136,6 +136,15 @@ describe("resolving an alert", () => {
     },
   );
 
+  test("the order banner says when it assumes unlogged refills", async () => {
+    const { services } = await renderApp({
+      dataset: buildBurningDataset(100, { startingInventoryKg: 300 }),
+    });
+    await runAndSettle(() => services.clock.advance(21 * MS_PER_DAY));
+
+    expect(screen.getByText("19 days left, if you’ve kept refilling")).toBeOnTheScreen();
+  });
+
   test("the order banner calls the last supplier", async () => {
     const supplier = buildSupplier("Valley Pellets", {
       phone: "+44 (0)1632 960123, ask for sales",

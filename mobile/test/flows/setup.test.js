@@ -38,6 +38,15 @@ test("a phone in the United States defaults to 40 lb bags", async () => {
   expect(screen.getByRole("radio", { name: "40 lb" })).toBeChecked();
 });
 
+test("a phone in New Zealand starts its season in March", async () => {
+  const services = createFakeServices();
+  services.deviceLocale.setLocale({ languageTag: "en-NZ", regionCode: "NZ" });
+  await openStep(4, services);
+  await pressButton("Finish");
+
+  expect((await readStoredDataset(services)).settings.seasonStartMonth).toBe(3);
+});
+
 test("amounts entered in pounds are stored in kilograms", async () => {
   const services = await openStep(1);
   await selectOption("Pounds");

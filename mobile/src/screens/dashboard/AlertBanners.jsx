@@ -33,6 +33,18 @@ export function HopperAlertBanner({ status }) {
   );
 }
 
+function formatOrderReason(
+  { inventoryAlertSource, inventoryAlertDaysLeft: count, totalDaysLeft },
+  t,
+) {
+  if (count < 1) return t("banners.pelletsAlmostGone");
+  if (inventoryAlertSource === "forecast") return t("banners.order.forecast", { count });
+  // The alert keeps counting down after the hopper is projected empty, and the total does not.
+  return t(count < totalDaysLeft ? "banners.order.unloggedRefills" : "banners.order.burnRate", {
+    count,
+  });
+}
+
 export function OrderAlertBanner({ status }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
@@ -45,15 +57,12 @@ export function OrderAlertBanner({ status }) {
   const action = hasPhoneNumber(supplier)
     ? { actionLabel: t("banners.call"), onPress: () => callSupplier(supplier) }
     : { actionLabel: t("banners.plan"), onPress: () => navigation.navigate("Outlook") };
-  const { inventoryAlertSource: source, inventoryAlertDaysLeft: count } = status;
-  const message =
-    count < 1 ? t("banners.pelletsAlmostGone") : t(`banners.order.${source}`, { count });
 
   return (
     <Banner
       tone={isUrgent ? "error" : "warning"}
       title={t(isUrgent ? "alerts.orderNow" : "alerts.orderSoon")}
-      message={message}
+      message={formatOrderReason(status, t)}
       {...action}
     />
   );

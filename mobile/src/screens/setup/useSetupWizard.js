@@ -9,7 +9,15 @@ function createInitialDraft(deviceLocale) {
   const bagSizeKg = getDefaultBagSizeKg(deviceLocale, unit);
   const { preferredAlertHour, preferredAlertMinute } = DEFAULT_SETTINGS;
   const alertTime = { preferredAlertHour, preferredAlertMinute };
-  return { unit, bagSizeKg, capacityKg: null, levelKg: null, storageKg: 0, alertTime };
+  return {
+    unit,
+    bagSizeKg,
+    capacityKg: null,
+    levelKg: null,
+    storageKg: 0,
+    alertTime,
+    seasonStartMonth: getDefaultSeasonStartMonth(deviceLocale),
+  };
 }
 
 function createRecordDrafts(draft, now) {
@@ -21,6 +29,7 @@ function createRecordDrafts(draft, now) {
     bagSize: draft.bagSizeKg,
     hopperCapacity: draft.capacityKg,
     startingInventoryKg: draft.storageKg,
+    seasonStartMonth: draft.seasonStartMonth,
   };
   const level = Math.min(draft.levelKg, draft.capacityKg);
   return [settings, { type: "reading", at: now.toISOString(), level }];
