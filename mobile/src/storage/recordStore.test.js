@@ -11,6 +11,9 @@ import {
 const REFILL = { ...buildRefillDraft(15), id: "refill" };
 const buildEdit = (fields) => ({ type: "refill", id: REFILL.id, ...fields });
 
+// A large save yields through setTimeout.
+beforeEach(() => jest.useRealTimers());
+
 describe("saveRecords", () => {
   test("stamps the sync fields of a new record", async () => {
     const store = await openStoreWithRecords();

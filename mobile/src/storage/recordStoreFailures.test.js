@@ -41,6 +41,9 @@ async function interruptAtEveryWrite(createStore, runOperation) {
   return results;
 }
 
+// A large save yields through setTimeout.
+beforeEach(() => jest.useRealTimers());
+
 describe.each([
   ["saveRecords", "a new installation", saveNewRecords, openStore],
   ["saveRecords", "existing data", saveNewRecords, openUsedStore],

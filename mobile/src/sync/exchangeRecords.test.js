@@ -13,6 +13,9 @@ import {
 
 const REFILL = buildRefill(0, 15);
 
+// A large save yields through setTimeout.
+beforeEach(() => jest.useRealTimers());
+
 test("a member's record reaches the owner", async () => {
   const { owner, member } = await createSharedHousehold();
 

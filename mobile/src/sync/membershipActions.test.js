@@ -13,6 +13,9 @@ import {
 
 const HOUSEHOLD_RECORDS = [buildRefill(0, 15)];
 
+// A large save yields through setTimeout.
+beforeEach(() => jest.useRealTimers());
+
 describe("joinHousehold", () => {
   async function failJoinAfterInvite(drafts, injectFault) {
     const { member, code } = await createInvitedMember(drafts);

@@ -27,10 +27,6 @@ async function bringToForeground(device) {
   await advanceTimers();
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 test("solo use makes no API or billing call", async () => {
   const device = await createSoloDevice();
   device.syncEngine.start();
