@@ -12,6 +12,7 @@ import { countDaysUntilEmpty } from "./forecastDaysUntilEmpty.js";
 import { buildInventorySeries } from "./inventorySeries.js";
 import { planOrder } from "./orderPlan.js";
 import { MIN_RECORDED_DAYS } from "./projectConsumption.js";
+import { getTotalBeforeKg } from "./seasonForecast.js";
 import { DAYS_PER_WEEK, isColdWeek } from "./weeklyHistory.js";
 
 /**
@@ -68,12 +69,17 @@ function findOrderByDate(projection, today, runOutDate) {
   return addCalendarDays(today, findFirstIndex(0, Math.max(0, latestIndex), hasOrderAlert));
 }
 
-function computeSeasonBalance(dataset, { consumption, inventoryKg, seasonEndIndex }) {
+function computeSeasonBalance(dataset, { consumption, inventoryKg, todayIndex, seasonEndIndex }) {
   const requiredKg = consumption.expectedTotalsKg[seasonEndIndex];
+  // An order does not replace fuel that was missing before today.
+  const coveredKg = Math.max(
+    inventoryKg,
+    getTotalBeforeKg(consumption.expectedTotalsKg, todayIndex),
+  );
   const hasShortfall = requiredKg > inventoryKg;
   return {
     state: hasShortfall ? "runsOut" : "lastsSeason",
-    orderPlan: hasShortfall ? planOrder(dataset, requiredKg - inventoryKg) : null,
+    orderPlan: hasShortfall ? planOrder(dataset, requiredKg - coveredKg) : null,
     leftoverKg: Math.max(0, inventoryKg - requiredKg),
     safetyMarginKg: requiredKg - consumption.modelTotalsKg[seasonEndIndex],
   };

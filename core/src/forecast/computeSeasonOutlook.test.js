@@ -233,3 +233,8 @@ test.each([
   const { basis } = computeOutlook({ dayCount, lastDayIndex }, lastDayIndex);
   expect(basis).toEqual({ code, recordedDayCount: dayCount });
 });
+
+test("the order plan counts from today when the inventory ran out long ago", () => {
+  const [firstPlan, laterPlan] = [365, 395].map((day) => computeOutlook({}, day).orderPlan);
+  expect(laterPlan.amountKg).toBeLessThan(firstPlan.amountKg);
+});

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, toCalendarDate } from "../dates/index.js";
+import { MAX_LOGGING_DELAY_MS } from "./burnLog.js";
 import { listConsumptionSegments } from "./consumptionSegments.js";
 import { estimateHopperState } from "./levelEstimate.js";
 import { toOperatingMs } from "./pauseLog.js";
@@ -38,7 +39,8 @@ function distributeSegments(days, segments) {
     const overlapMs = Math.min(day.endMs, segment.endMs) - Math.max(day.startMs, segment.startMs);
     if (overlapMs > 0) {
       day.amountKg += (segment.amountKg * overlapMs) / (segment.endMs - segment.startMs);
-      day.isEstimated ||= segment.isEstimated;
+      // The minutes between a reading and its refill do not make the whole day an estimate.
+      day.isEstimated ||= segment.isEstimated && overlapMs > MAX_LOGGING_DELAY_MS;
     }
     if (segment.endMs <= day.endMs) segmentIndex += 1;
     else dayIndex += 1;

@@ -25,6 +25,11 @@ function expectDay(days, dayIndex, { amountKg, isEstimated }) {
 }
 
 describe("computeDailyConsumption from readings", () => {
+  test("does not flag the day of a reading that a refill follows within minutes", () => {
+    const days = computeDays([...READINGS, buildRefill(5.001, 30), buildRefill(8, 30)], 8);
+    expectDay(days, 5, { amountKg: 10, isEstimated: false });
+  });
+
   test("is empty with a single reading", () => {
     expect(computeDays([buildReading(0, 90)], 3)).toEqual([]);
   });
