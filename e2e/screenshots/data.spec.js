@@ -129,6 +129,8 @@ defineScreenshot(
   DENSE,
 );
 
+defineScreenshot("import-preview-rejected", (page) => openPreview(page, REJECTED_ROWS_CSV));
+
 defineScreenshot("import-rejected-rows", async (page) => {
   await openPreview(page, REJECTED_ROWS_CSV);
   await pressButton(page, "See all 6 rows");

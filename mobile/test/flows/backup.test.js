@@ -134,6 +134,16 @@ describe("Restore over existing data", () => {
     expect(services.dialogs.getOpenDialog().title).toBe("Replace the data on this phone?");
   });
 
+  test("does not ask again when Back up first fails", async () => {
+    const services = await openRestore();
+    jest.spyOn(services.sharing, "shareFile").mockRejectedValue(new Error("I/O error"));
+    await requestRestore(services);
+    await answerDialog(services, "Back up first");
+
+    expect(screen.getByText(/^The file couldn’t be made/)).toBeOnTheScreen();
+    expect(services.dialogs.getOpenDialog()).toBeNull();
+  });
+
   test("keeps the current data and shows the failure when a write is interrupted", async () => {
     const services = await openRestore();
     const expectedDataset = await readStoredDataset(services);

@@ -71,7 +71,7 @@ describe("checking the columns", () => {
   test("asks for a required field that has no column", async () => {
     await chooseFile(await openImport(), { text });
 
-    expect(screen.getByText(/Which column holds the quantity/)).toBeOnTheScreen();
+    expect(screen.getByText(/column that holds the quantity/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
   });
 
@@ -108,7 +108,7 @@ describe("the preview", () => {
   });
 
   test.each([
-    ["dateOrder", "Date;kg\n03/02/2026;30\n04/05/2026;30", "Month (12/31)", "2 Mar 2026"],
+    ["dateOrder", "Date;kg\n03/02/2026;30\n04/05/2026;30", "Month", "2 Mar 2026"],
     ["decimalSeparator", "Date;kg\n2026-02-03;1.050", "Comma (1,5)", "1,050 kg · 70 bags"],
     ["quantityUnit", "Date;Quantity\n2026-02-03;4", "Bags", "60 kg · 4 bags"],
     ["priceUnit", "Date;Bags;Price\n2026-02-03;2;12", "1 bag", "€24.00"],
@@ -129,7 +129,7 @@ describe("the preview", () => {
 
   test("keeps an earlier choice when another is made", async () => {
     await previewCsv(await openImport(), "Date;Quantity\n03/02/2026;4");
-    await selectOption("Month (12/31)");
+    await selectOption("Month");
     await selectOption("Bags");
 
     expect(getAccessibleGroup("60 kg · 4 bags")).toHaveTextContent(/2 Mar 2026/);
@@ -141,6 +141,12 @@ describe("rejected rows", () => {
     await previewCsv(await openImport(), `${DELIVERIES_CSV}\n\n2026-02-30,5`);
 
     expect(getAccessibleGroup("Row 5")).toHaveTextContent(/“2026-02-30” isn’t a usable date/);
+  });
+
+  test("are counted in a warning, without the skipped rows", async () => {
+    await previewCsv(await openImport(), `${DELIVERIES_CSV}\n2026-02-30,5\nTotal,75`);
+
+    expect(screen.getByText("1 row can’t be imported")).toBeOnTheScreen();
   });
 
   test("include a total row as skipped", async () => {

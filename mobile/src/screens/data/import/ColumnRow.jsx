@@ -34,6 +34,7 @@ function truncateText(text) {
 /** A column of the file, which expands into a field picker. A null `field` ignores the column. */
 export function ColumnRow({ column, field, mappableFields, isOpen, onOpenChange, onChange }) {
   const { t } = useLocalization();
+  const sampleValues = [...new Set(column.sampleValues)].slice(0, SAMPLE_COUNT);
   const getFieldLabel = (name) => t(name ? `import.fields.${name}` : "import.columns.unused");
   const options = [...mappableFields, null].map((value) => ({
     value,
@@ -48,7 +49,7 @@ export function ColumnRow({ column, field, mappableFields, isOpen, onOpenChange,
         title={
           truncateText(column.header) || t("import.columns.unnamed", { number: column.index + 1 })
         }
-        subtitle={truncateText(joinDetails(...column.sampleValues.slice(0, SAMPLE_COUNT)))}
+        subtitle={truncateText(joinDetails(...sampleValues))}
         value={getFieldLabel(field)}
         aria-expanded={isOpen}
         onPress={() => onOpenChange(!isOpen)}

@@ -29,14 +29,21 @@ function PreviewActions({ flow }) {
   );
 }
 
-function NothingNewBanner({ hasDuplicates }) {
+function findNoticeName({ newCount, duplicateCount }, rejectedCount) {
+  if (newCount > 0) return rejectedCount > 0 ? "someRejected" : null;
+  return duplicateCount > 0 ? "allDuplicates" : "allRejected";
+}
+
+function PreviewNotice({ plan, rowErrors }) {
   const { t } = useLocalization();
-  const reason = hasDuplicates ? "allDuplicates" : "allRejected";
+  const rejectedCount = rowErrors.filter(({ isSkipped }) => !isSkipped).length;
+  const name = findNoticeName(plan, rejectedCount);
+  if (!name) return null;
   return (
     <Banner
-      tone={hasDuplicates ? "primary" : "warning"}
-      title={t(`import.preview.${reason}.title`)}
-      message={t(`import.preview.${reason}.message`)}
+      tone={name === "allDuplicates" ? "primary" : "warning"}
+      title={t(`import.preview.${name}.title`, { count: rejectedCount })}
+      message={t(`import.preview.${name}.message`)}
     />
   );
 }
@@ -46,7 +53,6 @@ export function PreviewStep({ flow }) {
   const { t, formatNumber } = localization;
   const { plan } = flow;
   const { format, rowErrors } = flow.parseResult;
-  const hasNewRecords = plan.newCount > 0;
   const statistics = [
     { label: t("import.preview.new"), value: formatNumber(plan.newCount) },
     { label: t("import.preview.duplicates"), value: formatNumber(plan.duplicateCount) },
@@ -56,9 +62,9 @@ export function PreviewStep({ flow }) {
   return (
     <ImportStep flow={flow} footer={<PreviewActions flow={flow} />}>
       <StatisticsCard statistics={statistics} footnote={formatPeriod(plan.summary, localization)} />
-      {!hasNewRecords && <NothingNewBanner hasDuplicates={plan.duplicateCount > 0} />}
+      <PreviewNotice plan={plan} rowErrors={rowErrors} />
       <FormatSection format={format} onChange={flow.overrideFormat} />
-      {hasNewRecords && (
+      {plan.newCount > 0 && (
         <>
           <NewRecordsSection plan={plan} />
           <StorageSection

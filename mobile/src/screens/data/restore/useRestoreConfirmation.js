@@ -35,7 +35,8 @@ export function useRestoreConfirmation() {
       ],
     });
     if (choice !== "save") return choice === "replace";
-    await (canBackUp ? shareBackup() : shareRawData());
+    const isShared = await (canBackUp ? shareBackup() : shareRawData());
+    if (!isShared) return false;
     // The share sheet does not report whether the file was saved, so the dialog opens again.
     return confirmRestore();
   };
