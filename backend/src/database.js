@@ -3,6 +3,9 @@ import createKnex from "knex";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
+// Releases the locks of an instance that disappears during a transaction. Requests that wait for
+// those locks would otherwise exhaust the other instances' pools.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export function createDatabase({ databaseUrl, logger }) {
   const logWarning = (message) => logger.warn(message);
@@ -11,6 +14,7 @@ export function createDatabase({ databaseUrl, logger }) {
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,
     },
     pool: { min: 0, max: 10 },
@@ -22,9 +26,11 @@ export function createDatabase({ databaseUrl, logger }) {
   });
 }
 
-/** Instances that start together take turns. Knex's own lock does not cover an empty database. */
+/** Serializes instances that start together. Knex's own lock does not cover an empty database. */
 export function migrateDatabase(database) {
   return database.transaction(async (transaction) => {
+    // This transaction is idle while the migrations run on another connection.
+    await transaction.raw("SET LOCAL idle_in_transaction_session_timeout = 0");
     await transaction.raw("SELECT pg_advisory_xact_lock(hashtext('migrations'))");
     await database.migrate.latest();
   });

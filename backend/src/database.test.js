@@ -9,9 +9,14 @@ import {
   pullAllPages,
   syncRecords,
 } from "../test/apiClient.js";
-import { listBlockedProcessIds, lockTable, waitForBlockedQueries } from "../test/concurrency.js";
+import {
+  listBlockedProcessIds,
+  lockTable,
+  startRequest,
+  waitForBlockedQueries,
+} from "../test/concurrency.js";
 import { listIds } from "../test/records.js";
-import { startFailingServer, startInstance } from "../test/servers.js";
+import { startFailingServer, startInstance, startUnresponsiveServer } from "../test/servers.js";
 import { setUpTestBackend } from "../test/setUpTestBackend.js";
 import { createDatabase, migrateDatabase } from "./database.js";
 
@@ -24,7 +29,7 @@ const getHealth = (instance) => createAnonymousClient(instance).get("/health");
 /** Terminates the connection of a push after it has written its records, before it commits. */
 async function interruptPush(owner, changes) {
   const tableLock = await lockTable(backend, "past_revisions");
-  const pendingResponse = Promise.resolve(postSync(owner, { changes }));
+  const pendingResponse = startRequest(postSync(owner, { changes }));
   await waitForBlockedQueries(backend, 1);
   await backend.database.raw(
     "SELECT pg_terminate_backend(?)",
@@ -35,12 +40,15 @@ async function interruptPush(owner, changes) {
   return response;
 }
 
-test("GET /health returns 200 while the database answers", async () => {
+test("GET /health returns 200 while the database responds", async () => {
   expect((await getHealth(backend).expect(200)).body).toEqual({ status: "ok" });
 });
 
-test("GET /health returns serviceUnavailable while the database is down", async () => {
-  const databaseUrl = `postgres://user@${await startFailingServer()}/hopperwise`;
+test.each([
+  ["closes the connection", startFailingServer],
+  ["does not respond", startUnresponsiveServer],
+])("GET /health returns 503 if the database %s", async (description, startDatabaseServer) => {
+  const databaseUrl = `postgres://user@${await startDatabaseServer()}/hopperwise`;
   const database = createDatabase({ databaseUrl, logger: backend.logger });
   onTestFinished(() => database.destroy());
   const response = await getHealth(await startInstance(backend, { database }));
@@ -69,6 +77,11 @@ test("a push that lost its connection succeeds when it is repeated", async () =>
   await interruptPush(owner, changes);
   await syncRecords(owner, { changes });
   expect(listIds((await pullAllPages(owner)).records)).toEqual(["settings", changes[0].id]);
+});
+
+test("connections have a timeout for idle transactions", async () => {
+  const { rows } = await backend.database.raw("SHOW idle_in_transaction_session_timeout");
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: "30s" }]);
 });
 
 test("migrations can be rolled back and applied again", async () => {

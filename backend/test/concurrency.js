@@ -1,4 +1,5 @@
 import { expect, onTestFinished, vi } from "vitest";
+import { lockHouseholdState } from "../src/repositories/householdRepository.js";
 import { formatOutcome } from "./apiClient.js";
 
 /** Sends `requests` at once and returns how many ended in each outcome. */
@@ -11,11 +12,26 @@ export async function countOutcomes(requests) {
   return countByOutcome;
 }
 
-/** Returns a transaction that blocks every query on `tableName` until it commits. */
-export async function lockTable(backend, tableName) {
+/** Sends a supertest request, which is otherwise sent only when it is awaited. */
+export const startRequest = (request) => Promise.resolve(request);
+
+async function startTransaction(backend) {
   const transaction = await backend.database.transaction();
   onTestFinished(() => transaction.isCompleted() || transaction.rollback());
+  return transaction;
+}
+
+/** Returns a transaction that blocks every query on `tableName` until it commits. */
+export async function lockTable(backend, tableName) {
+  const transaction = await startTransaction(backend);
   await transaction.raw("LOCK TABLE ??", [tableName]);
+  return transaction;
+}
+
+/** Returns a transaction that blocks the household's writers until it commits. */
+export async function lockHouseholdRow(backend, householdId) {
+  const transaction = await startTransaction(backend);
+  await lockHouseholdState(transaction, householdId);
   return transaction;
 }
 

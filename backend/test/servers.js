@@ -19,10 +19,15 @@ export async function startInstance(backend, overrides = {}) {
   return { ...dependencies, url: await serveApp(createApp(dependencies)) };
 }
 
-/** Returns the "host:port" of a server that closes every connection at once. */
-export async function startFailingServer() {
-  const server = createServer((socket) => socket.destroy());
+async function startTcpServer(handleSocket) {
+  const server = createServer(handleSocket);
   await once(server.listen(0, HOST), "listening");
   onTestFinished(() => once(server.close(), "close"));
   return `${HOST}:${server.address().port}`;
 }
+
+/** Returns the "host:port" of a server that closes every connection at once. */
+export const startFailingServer = () => startTcpServer((socket) => socket.destroy());
+
+/** Returns the "host:port" of a server that accepts connections and never responds. */
+export const startUnresponsiveServer = () => startTcpServer((socket) => socket.resume());

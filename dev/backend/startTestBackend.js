@@ -50,7 +50,7 @@ async function changePurchase(dependencies, householdId, applyChange) {
   const subscription = await dependencies
     .database("households")
     .where({ id: householdId })
-    .first({ store: "pro_store", purchaseId: "pro_purchase_id" });
+    .first({ store: "pro_store", purchaseId: "pro_purchase_id", nextCheckAt: "pro_next_check_at" });
   if (!subscription?.purchaseId) throw new Error(`Household ${householdId} has no purchase`);
   applyChange(subscription.purchaseId);
   await refreshSubscription(dependencies, subscription);

@@ -9,7 +9,7 @@ import {
   formatOutcome,
   removeMember,
 } from "../../test/apiClient.js";
-import { lockTable, waitForBlockedQueries } from "../../test/concurrency.js";
+import { lockTable, startRequest, waitForBlockedQueries } from "../../test/concurrency.js";
 import { setUpTestBackend } from "../../test/setUpTestBackend.js";
 
 const OWNER_ROUTES = [
@@ -104,9 +104,9 @@ describe.each([
 test("a push is refused if its sender is removed while it awaits the household lock", async () => {
   const removedMember = await createMember(backend, owner);
   const tableLock = await lockTable(backend, "invites");
-  const removal = Promise.resolve(removeMember(owner, removedMember).expect(204));
+  const removal = startRequest(removeMember(owner, removedMember).expect(204));
   await waitForBlockedQueries(backend, 1);
-  const push = Promise.resolve(sendRequest(removedMember.client, "POST /sync"));
+  const push = startRequest(sendRequest(removedMember.client, "POST /sync"));
   await waitForBlockedQueries(backend, 2);
   await Promise.all([tableLock.commit(), removal]);
   expect(formatOutcome(await push)).toBe("403 notMember");

@@ -1,3 +1,5 @@
+import { hashSecret } from "../utils/secrets.js";
+
 /** Serializes transactions per address. A row lock would not cover an address's first code. */
 export function lockLoginCodes(transaction, email) {
   return transaction.raw("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", [email]);
@@ -6,7 +8,7 @@ export function lockLoginCodes(transaction, email) {
 /** Returns the newest `limit` codes of `email`, newest first. */
 export function listNewestLoginCodes(database, email, limit) {
   return database("login_codes")
-    .where({ email })
+    .where({ email_hash: hashSecret(email) })
     .orderBy("id", "desc")
     .limit(limit)
     .select("id", "used", {
@@ -17,9 +19,15 @@ export function listNewestLoginCodes(database, email, limit) {
     });
 }
 
+/** Stores a hash of `email`, because the code limits need the row after an account is deleted. */
 export async function insertLoginCode(database, { email, codeHash, now, expiresAt }) {
   const [loginCode] = await database("login_codes")
-    .insert({ email, code_hash: codeHash, created_at: now, expires_at: expiresAt })
+    .insert({
+      email_hash: hashSecret(email),
+      code_hash: codeHash,
+      created_at: now,
+      expires_at: expiresAt,
+    })
     .returning("id");
   return loginCode.id;
 }

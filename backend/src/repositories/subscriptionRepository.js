@@ -1,30 +1,33 @@
-function queryByPurchase(database, { store, purchaseId }) {
-  return database("households").where({ pro_store: store, pro_purchase_id: purchaseId });
+const toPurchaseColumns = ({ store, purchaseId }) => ({
+  pro_store: store,
+  pro_purchase_id: purchaseId,
+});
+
+// Knex skips an undefined expiresAt, so a household that once had Pro always keeps an expiry.
+const toStatusColumns = ({ isActive, expiresAt, nextCheckAt }) => ({
+  pro_active: isActive,
+  pro_expires_at: expiresAt,
+  pro_next_check_at: nextCheckAt,
+});
+
+/**
+ * Fails with a unique violation if another household has the purchase.
+ *
+ * This must be the transaction's only update of the household. A second one would recheck the
+ * foreign key to the owner, which deadlocks with the deletion of the owner's account.
+ */
+export function attachSubscription(transaction, subscription, status) {
+  return transaction("households")
+    .where({ id: subscription.householdId })
+    .update({ ...toPurchaseColumns(subscription), ...toStatusColumns(status) });
 }
 
-/** Fails with a unique violation if another household has the purchase. */
-export function attachSubscription(database, householdId, { store, purchaseId }) {
-  return database("households")
-    .where({ id: householdId })
-    .update({ pro_store: store, pro_purchase_id: purchaseId });
-}
-
-export function detachSubscription(database, subscription) {
-  return queryByPurchase(database, subscription).update({
-    pro_active: false,
-    pro_store: null,
-    pro_purchase_id: null,
-    pro_next_check_at: null,
-  });
-}
-
-/** An undefined field keeps its stored value. */
-export function updateSubscription(database, subscription, { isActive, expiresAt, nextCheckAt }) {
-  return queryByPurchase(database, subscription).update({
-    pro_active: isActive,
-    pro_expires_at: expiresAt,
-    pro_next_check_at: nextCheckAt,
-  });
+/** Ends Pro in the household that has the purchase, unless that is `subscription.householdId`. */
+export function detachFromOtherHousehold(transaction, subscription) {
+  return transaction("households")
+    .where(toPurchaseColumns(subscription))
+    .whereNot({ id: subscription.householdId })
+    .update({ pro_active: false, pro_store: null, pro_purchase_id: null, pro_next_check_at: null });
 }
 
 /**
@@ -42,6 +45,18 @@ export async function claimDueSubscription(database, { now, retryAt }) {
   const [subscription] = await database("households")
     .where("id", dueHouseholdId)
     .update({ pro_next_check_at: retryAt })
-    .returning(["id as householdId", "pro_store as store", "pro_purchase_id as purchaseId"]);
+    .returning([
+      "id as householdId",
+      "pro_store as store",
+      "pro_purchase_id as purchaseId",
+      "pro_next_check_at as nextCheckAt",
+    ]);
   return subscription;
+}
+
+/** Does nothing if an activation has stored a newer status since `subscription` was read. */
+export function updateSubscriptionStatus(database, subscription, status) {
+  return database("households")
+    .where({ ...toPurchaseColumns(subscription), pro_next_check_at: subscription.nextCheckAt })
+    .update(toStatusColumns(status));
 }

@@ -9,7 +9,7 @@ import {
   signIn,
   syncRecords,
 } from "../../test/apiClient.js";
-import { lockTable, waitForBlockedQueries } from "../../test/concurrency.js";
+import { lockTable, startRequest, waitForBlockedQueries } from "../../test/concurrency.js";
 import { setUpTestBackend } from "../../test/setUpTestBackend.js";
 import { deleteAccount } from "../services/accountService.js";
 
@@ -51,6 +51,12 @@ describe("DELETE /me", () => {
     expect((await signIn(backend, user.email)).id).not.toBe(user.id);
   });
 
+  test.each(["users", "login_codes"])("leaves no email address in %s", async (tableName) => {
+    const { client, email } = await signIn(backend);
+    await client.delete("/me").expect(204);
+    expect(JSON.stringify(await backend.database(tableName))).not.toContain(email);
+  });
+
   test("deletes an owner's household", async () => {
     const owner = await createOwner(backend);
     const member = await createMember(backend, owner);
@@ -67,9 +73,7 @@ describe("DELETE /me", () => {
   test("makes a request that overlaps the deletion return 401", async () => {
     const { id, client } = await signIn(backend);
     const transaction = await lockTable(backend, "users");
-    const creation = Promise.resolve(
-      client.post("/households").send({ changes: [buildSettings()] }),
-    );
+    const creation = startRequest(client.post("/households").send({ changes: [buildSettings()] }));
     await waitForBlockedQueries(backend, 1);
     await deleteAccount({ database: transaction }, id);
     await transaction.commit();

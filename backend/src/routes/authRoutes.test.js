@@ -80,7 +80,7 @@ describe("POST /auth/verify", () => {
   test.each([
     [9, "200"],
     [10, "400 loginCodeExpired"],
-  ])("answers a code after %i minutes with %s", async (minuteCount, expectedOutcome) => {
+  ])("for a code that is %i minutes old, returns %s", async (minuteCount, expectedOutcome) => {
     const email = createEmailAddress();
     const code = await requestLoginCode(backend, email);
     backend.clock.advance(minuteCount * MS_PER_MINUTE);
@@ -90,9 +90,8 @@ describe("POST /auth/verify", () => {
 
 describe("secrets", () => {
   test("a login code is not stored as plain text", async () => {
-    const email = createEmailAddress();
-    const code = await requestLoginCode(backend, email);
-    const row = await backend.database("login_codes").where({ email }).first();
+    const code = await requestLoginCode(backend, createEmailAddress());
+    const row = await backend.database("login_codes").orderBy("id", "desc").first();
     expect(JSON.stringify(row)).not.toMatch(new RegExp(`\\b${code}\\b`));
   });
 

@@ -16,6 +16,7 @@ import {
 import {
   countOverlappingOutcomes,
   lockTable,
+  startRequest,
   waitForBlockedQueries,
 } from "../../test/concurrency.js";
 import { setUpTestBackend } from "../../test/setUpTestBackend.js";
@@ -162,9 +163,9 @@ describe("DELETE /households/:id", () => {
   test("deletes the records of a push that was still running", async () => {
     const owner = await createOwner(backend);
     const tableLock = await lockTable(backend, "past_revisions");
-    const push = Promise.resolve(postSync(owner, { changes: [buildReading(0, 50)] }).expect(200));
+    const push = startRequest(postSync(owner, { changes: [buildReading(0, 50)] }).expect(200));
     await waitForBlockedQueries(backend, 1);
-    const deletion = Promise.resolve(owner.client.delete(owner.householdPath).expect(204));
+    const deletion = startRequest(owner.client.delete(owner.householdPath).expect(204));
     await waitForBlockedQueries(backend, 2);
     await Promise.all([tableLock.commit(), push, deletion]);
     expect(await backend.database("records").where({ household_id: owner.householdId })).toEqual(

@@ -1,5 +1,7 @@
+import { inspect } from "node:util";
 import { MS_PER_DAY } from "@hopperwise/core";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { startLocalSmtpServer } from "../../../dev/backend/localSmtpServer.js";
 import {
   createAnonymousClient,
   createEmailAddress,
@@ -34,13 +36,13 @@ async function startSignIn() {
 }
 
 describe("attempts", () => {
-  test("the right code works after 4 wrong attempts", async () => {
+  test("the correct code is accepted after 4 wrong attempts", async () => {
     const { email, code, wrongCode } = await startSignIn();
     await Promise.all(buildAttempts(4, email, wrongCode));
     expect(formatOutcome(await verifyLoginCode(backend, email, code))).toBe("200");
   });
 
-  test("the right code is refused after 5 wrong attempts", async () => {
+  test("the correct code is refused after 5 wrong attempts", async () => {
     const { email, code, wrongCode } = await startSignIn();
     await Promise.all(buildAttempts(5, email, wrongCode));
     expect(formatOutcome(await verifyLoginCode(backend, email, code))).toBe("400 loginCodeExpired");
@@ -102,10 +104,14 @@ describe("code limits", () => {
 });
 
 describe("SMTP failure", () => {
-  async function startInstanceWithoutEmail() {
-    const smtpUrl = `smtp://${await startFailingServer()}`;
+  function startInstanceWithSmtpUrl(smtpUrl) {
     const mailer = createMailer({ smtpUrl, senderAddress: "sign-in@example.com" });
+    onTestFinished(mailer.close);
     return startInstance(backend, { mailer });
+  }
+
+  async function startInstanceWithoutEmail() {
+    return startInstanceWithSmtpUrl(`smtp://${await startFailingServer()}`);
   }
 
   test("is reported as emailUnavailable", async () => {
@@ -113,7 +119,17 @@ describe("SMTP failure", () => {
     expect(formatOutcome(response)).toBe("503 emailUnavailable");
   });
 
-  test("does not use up the address's limit", async () => {
+  test("is logged without the address that the SMTP response quotes", async () => {
+    const smtpServer = await startLocalSmtpServer(({ address }) => {
+      throw new Error(`Mailbox ${address} is unavailable`);
+    });
+    onTestFinished(smtpServer.stop);
+    const email = createEmailAddress();
+    await postCodeRequest(email, await startInstanceWithSmtpUrl(smtpServer.url)).expect(503);
+    expect(inspect(backend.logger.entries, { depth: null })).not.toContain(email);
+  });
+
+  test("does not count towards the address's limit", async () => {
     const email = createEmailAddress();
     await Promise.all(buildCodeRequests(5, email, await startInstanceWithoutEmail()));
     expect(formatOutcome(await postCodeRequest(email))).toBe("204");
@@ -125,7 +141,7 @@ describe("SMTP failure", () => {
     expect(formatOutcome(await verifyLoginCode(backend, email, code))).toBe("200");
   });
 
-  test("uses up the limit if codes are guessed while they are being sent", async () => {
+  test("counts towards the limit if codes are guessed while they are being sent", async () => {
     const email = createEmailAddress();
     async function sendEmail() {
       await verifyLoginCode(backend, email, "000000");

@@ -14,10 +14,11 @@ import { pushRecords } from "./syncService.js";
 
 // A device that joins replaces its data with the household's, which is unusable without settings.
 function assertSettingsFirst([firstChange]) {
-  const reason = firstChange?.type === "settings" ? findChangeError(firstChange) : "none found";
-  if (reason) {
-    throw new HttpError("invalidRequest", `changes[0] must be a valid settings record: ${reason}`);
+  if (firstChange?.type !== "settings") {
+    throw new HttpError("invalidRequest", "changes[0] must be the settings record");
   }
+  const message = findChangeError(firstChange);
+  if (message) throw new HttpError("invalidRequest", `changes[0]: ${message}`);
 }
 
 export async function createHousehold({ database, clock }, { userId }, { changes }) {
@@ -37,11 +38,11 @@ export async function createHousehold({ database, clock }, { userId }, { changes
 }
 
 export function getHousehold({ database, clock }, session) {
-  const { userId, role, household } = session;
   return runWithHouseholdSnapshot(database, session, async (transaction) => {
-    const invite =
-      role === "owner" && (await findNewestUsableInvite(transaction, household.id, clock.getNow()));
-    return { household: await findHouseholdOfUser(transaction, userId), invite: invite || null };
+    const household = await findHouseholdOfUser(transaction, session.userId);
+    if (session.role !== "owner") return { household, invite: null };
+    const invite = await findNewestUsableInvite(transaction, household.id, clock.getNow());
+    return { household, invite: invite ?? null };
   });
 }
 

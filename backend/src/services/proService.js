@@ -4,25 +4,31 @@ import { HttpError } from "../errors/HttpError.js";
 import { findHouseholdOfUser } from "../repositories/householdRepository.js";
 import {
   attachSubscription,
-  detachSubscription,
-  updateSubscription,
+  detachFromOtherHousehold,
+  updateSubscriptionStatus,
 } from "../repositories/subscriptionRepository.js";
 import { findUser } from "../repositories/userRepository.js";
 import { addMilliseconds, MS_PER_HOUR } from "../utils/time.js";
 import { uuidSchema } from "../validation/commonValidation.js";
 import { runWithHouseholdLock } from "./householdAccess.js";
 
-/** `purchase` is the receipt verifier's result: null if the store does not know the purchase. */
+// A store can report a renewal this long after the previous period's expiry.
+const MAX_RENEWAL_DELAY_MS = MS_PER_DAY;
+
+/** `purchase` is the receipt verifier's result: null if the store has no such purchase. */
 function computeProStatus(purchase, now) {
-  const expiresAt = purchase?.expiresAt;
-  if (purchase?.isEntitled && expiresAt > now) {
-    const nextCheckAt = addMilliseconds(now, Math.min(expiresAt - now, MS_PER_DAY));
-    return { isActive: true, expiresAt, nextCheckAt };
+  const nextDay = addMilliseconds(now, MS_PER_DAY);
+  if (!purchase) return { isActive: false, nextCheckAt: nextDay };
+
+  const { isEntitled, isRenewable = false, expiresAt } = purchase;
+  if (now < expiresAt) {
+    const nextCheckAt = expiresAt < nextDay ? expiresAt : nextDay;
+    return { isActive: isEntitled, expiresAt, nextCheckAt };
   }
-  // A store can report a renewal late, so the first day of a lapse is checked hourly.
-  const isRecentLapse = expiresAt <= now && now - expiresAt < MS_PER_DAY;
-  const nextCheckAt = addMilliseconds(now, isRecentLapse ? MS_PER_HOUR : MS_PER_DAY);
-  return { isActive: false, expiresAt, nextCheckAt };
+  if (now < addMilliseconds(expiresAt, MAX_RENEWAL_DELAY_MS)) {
+    return { isActive: isRenewable, expiresAt, nextCheckAt: addMilliseconds(now, MS_PER_HOUR) };
+  }
+  return { isActive: false, expiresAt, nextCheckAt: nextDay };
 }
 
 async function assertPurchaseOwner(database, { store, accountId, userId }) {
@@ -39,12 +45,12 @@ async function assertPurchaseOwner(database, { store, accountId, userId }) {
   }
 }
 
-async function attachExclusively(transaction, householdId, subscription) {
+async function attachExclusively(transaction, subscription, status) {
   try {
-    await attachSubscription(transaction, householdId, subscription);
+    await attachSubscription(transaction, subscription, status);
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
-    throw new HttpError("purchaseInUse", "The purchase already serves another household");
+    throw new HttpError("purchaseInUse", "The purchase is attached to another household");
   }
 }
 
@@ -56,21 +62,25 @@ export async function activatePro(dependencies, session, { store, receipt }) {
   if (!status.isActive) {
     throw new HttpError("receiptInvalid", `receipt is not an active Pro subscription in ${store}`);
   }
-  await assertPurchaseOwner(database, { store, accountId: purchase.accountId, userId });
+  const { accountId, purchaseId, replacedPurchaseId } = purchase;
+  await assertPurchaseOwner(database, { store, accountId, userId });
 
-  const subscription = { store, purchaseId: purchase.purchaseId };
+  const subscription = { householdId: household.id, store, purchaseId };
   return runWithHouseholdLock(database, session, async (transaction) => {
-    if (purchase.replacedPurchaseId) {
-      await detachSubscription(transaction, { store, purchaseId: purchase.replacedPurchaseId });
+    if (replacedPurchaseId) {
+      const replacedSubscription = { ...subscription, purchaseId: replacedPurchaseId };
+      await detachFromOtherHousehold(transaction, replacedSubscription);
     }
-    await attachExclusively(transaction, household.id, subscription);
-    await updateSubscription(transaction, subscription, status);
+    // Resubscribing in the App Store under a new account keeps purchaseId and changes accountId.
+    if (accountId === userId) await detachFromOtherHousehold(transaction, subscription);
+    await attachExclusively(transaction, subscription, status);
     return findHouseholdOfUser(transaction, userId);
   });
 }
 
-/** Only the store's answer changes `proActive`, so a store outage does not end Pro. */
+/** Only a response from the store changes `proActive`, so a store outage does not end Pro. */
 export async function refreshSubscription({ database, clock, receiptVerifier }, subscription) {
   const purchase = await receiptVerifier.fetchPurchase(subscription);
-  await updateSubscription(database, subscription, computeProStatus(purchase, clock.getNow()));
+  const status = computeProStatus(purchase, clock.getNow());
+  await updateSubscriptionStatus(database, subscription, status);
 }

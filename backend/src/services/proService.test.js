@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MS_PER_DAY } from "@hopperwise/core";
-import { afterEach, expect, test, vi } from "vitest";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import {
   activatePro,
   buildPurchase,
@@ -10,9 +10,14 @@ import {
   getHousehold,
   signIn,
 } from "../../test/apiClient.js";
-import { countOutcomes } from "../../test/concurrency.js";
-import { setUpTestBackend } from "../../test/setUpTestBackend.js";
+import {
+  countOutcomes,
+  lockHouseholdRow,
+  startRequest,
+  waitForBlockedQueries,
+} from "../../test/concurrency.js";
 import { startInstance } from "../../test/servers.js";
+import { setUpTestBackend } from "../../test/setUpTestBackend.js";
 import { createReceiptVerifier } from "../stores/receiptVerifier.js";
 import { addMilliseconds } from "../utils/time.js";
 
@@ -79,11 +84,37 @@ test("a purchase of a deleted account is accepted", async () => {
   expect(formatOutcome(response)).toBe("200");
 });
 
-test("one purchase serves one household", async () => {
+test("concurrent activations attach a purchase to one household", async () => {
   const purchase = buildPurchase(randomUUID());
   const owners = [await createOwnerWithoutPro(backend), await createOwnerWithoutPro(backend)];
   const outcomes = await countOutcomes(owners.map((owner) => activatePro(owner, purchase)));
   expect(outcomes).toEqual({ 200: 1, "409 purchaseInUse": 1 });
+});
+
+describe("a purchase that the store has bound to a new account", () => {
+  async function resubscribeAsNewOwner() {
+    const purchase = { store: "appStore", purchaseId: randomUUID() };
+    const formerOwner = await createOwnerWithoutPro(backend);
+    const newOwner = await createOwnerWithoutPro(backend);
+    await activateWithPurchase(formerOwner, purchase).expect(200);
+    await activateWithPurchase(newOwner, purchase);
+    return { formerOwner, newOwner };
+  }
+
+  test("activates Pro in the new account's household", async () => {
+    const { newOwner } = await resubscribeAsNewOwner();
+    expect((await getHousehold(newOwner)).proActive).toBe(true);
+  });
+
+  test("ends Pro in the former account's household", async () => {
+    const { formerOwner } = await resubscribeAsNewOwner();
+    expect((await getHousehold(formerOwner)).proActive).toBe(false);
+  });
+
+  test("keeps the former household's proExpiresAt, which exempts it from deletion", async () => {
+    const { formerOwner } = await resubscribeAsNewOwner();
+    expect((await getHousehold(formerOwner)).proExpiresAt).not.toBeNull();
+  });
 });
 
 test("a replacement purchase ends Pro in the household that has the replaced one", async () => {
@@ -103,13 +134,36 @@ test("a replacement purchase keeps Pro in its own household", async () => {
   expect(body.household.proActive).toBe(true);
 });
 
-test("a backend without store credentials says so and grants nothing", async () => {
-  const receiptVerifier = createReceiptVerifier({ appStore: null, playStore: null });
-  const owner = await createOwnerWithoutPro(await startInstance(backend, { receiptVerifier }));
-  const { body } = await activatePro(owner).expect(503);
-  expect(body).toEqual({
-    code: "storeUnavailable",
-    message: "appStore credentials are not configured",
+test("an activation does not deadlock with the deletion of the owner's account", async () => {
+  const purchaseId = randomUUID();
+  const owner = await createOwnerWithoutPro(backend);
+  await activateWithPurchase(owner, { purchaseId }).expect(200);
+  const rowLock = await lockHouseholdRow(backend, owner.householdId);
+  const activation = startRequest(activateWithPurchase(owner, { replacedPurchaseId: purchaseId }));
+  await waitForBlockedQueries(backend, 1);
+  const deletion = startRequest(owner.client.delete("/me"));
+  await waitForBlockedQueries(backend, 2);
+  await rowLock.commit();
+  expect(await countOutcomes([activation, deletion])).toEqual({ 200: 1, 204: 1 });
+});
+
+describe("a backend without store credentials", () => {
+  async function createOwnerWithoutStores() {
+    const receiptVerifier = createReceiptVerifier({ appStore: null, playStore: null });
+    return createOwnerWithoutPro(await startInstance(backend, { receiptVerifier }));
+  }
+
+  test("names the missing credentials", async () => {
+    const { body } = await activatePro(await createOwnerWithoutStores());
+    expect(body).toEqual({
+      code: "storeUnavailable",
+      message: "appStore credentials are not configured",
+    });
   });
-  expect((await getHousehold(owner)).proActive).toBe(false);
+
+  test("does not activate Pro", async () => {
+    const owner = await createOwnerWithoutStores();
+    await activatePro(owner).expect(503);
+    expect((await getHousehold(owner)).proActive).toBe(false);
+  });
 });

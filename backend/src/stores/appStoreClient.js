@@ -8,7 +8,7 @@ const TRANSACTION_ID_NOT_FOUND = 4040010;
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 
-/** The device's JWS is not trusted: it only says which subscription to ask Apple about. */
+/** The device's JWS is not trusted: it only identifies the subscription to query. */
 function extractPurchaseId(receipt) {
   try {
     const { originalTransactionId } = decodeJwt(receipt);
@@ -37,10 +37,10 @@ async function fetchSubscriptionGroups({ productionUrl, sandboxUrl, ...credentia
   const token = await signApiToken(credentials);
   const path = `/inApps/v1/subscriptions/${purchaseId}`;
   let response = await fetchStoreResource(productionUrl + path, token);
-  // App Review buys in the sandbox, and production answers 401 until the app's first release.
+  // App Review buys in the sandbox, and production returns 401 until the app's first release.
   if (response.status === 401 || isUnknownTransaction(response)) {
     const sandboxResponse = await fetchStoreResource(sandboxUrl + path, token);
-    // A sandbox miss says nothing about a production purchase, so a 401 stays an error.
+    // The sandbox has no production purchases, so its not-found must not replace a 401.
     if (!isUnknownTransaction(sandboxResponse)) response = sandboxResponse;
   }
   if (isUnknownTransaction(response)) return [];
@@ -48,7 +48,7 @@ async function fetchSubscriptionGroups({ productionUrl, sandboxUrl, ...credentia
   return response.body.data;
 }
 
-// These JWS values come straight from Apple over TLS, so their signatures add nothing.
+// These JWS values come directly from Apple over TLS, so their signatures need no verification.
 function toPurchase({ status, signedTransactionInfo, signedRenewalInfo }, { bundleId, productId }) {
   const transaction = decodeJwt(signedTransactionInfo);
   if (transaction.bundleId !== bundleId || transaction.productId !== productId) return null;
@@ -60,6 +60,7 @@ function toPurchase({ status, signedTransactionInfo, signedRenewalInfo }, { bund
     purchaseId: transaction.originalTransactionId,
     accountId: transaction.appAccountToken?.toLowerCase() ?? null,
     isEntitled: status === STATUS_ACTIVE || isGracePeriod,
+    isRenewable: status === STATUS_ACTIVE,
     expiresAt: new Date(expiryMs),
   };
 }

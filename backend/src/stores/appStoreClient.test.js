@@ -59,6 +59,7 @@ test("returns an active subscription", async () => {
     purchaseId: TRANSACTION.originalTransactionId,
     accountId: TRANSACTION.appAccountToken,
     isEntitled: true,
+    isRenewable: true,
     expiresAt: EXPIRY,
   });
 });
@@ -80,7 +81,7 @@ test("authenticates with an ES256 token that expires within an hour", async () =
   expect(payload.exp - payload.iat).toBeLessThanOrEqual(3600);
 });
 
-test("takes nothing but the id from the device's receipt", async () => {
+test("reads only the id from the device's receipt", async () => {
   const receipt = encodeJws({ ...TRANSACTION, expiresDate: 9e12, appAccountToken: "forged" });
   const purchase = await verifyReceipt({ production: createStatusHandler({}), receipt });
   expect(purchase).toMatchObject({ expiresAt: EXPIRY, accountId: TRANSACTION.appAccountToken });
@@ -94,6 +95,11 @@ test("a grace period entitles until it ends", async () => {
 test.each([2, 3, 5])("status %i does not entitle", async (status) => {
   const purchase = await verifyReceipt({ production: createStatusHandler({ status }) });
   expect(purchase.isEntitled).toBe(false);
+});
+
+test.each([2, 3, 4, 5])("status %i is not renewable", async (status) => {
+  const purchase = await verifyReceipt({ production: createStatusHandler({ status }) });
+  expect(purchase.isRenewable).toBe(false);
 });
 
 test("ignores the customer's other subscriptions", async () => {
@@ -117,7 +123,7 @@ test.each([
 test.each([
   ["error 4040010", sendNotFound],
   ["status 401", sendUnauthorized],
-])("asks the sandbox after %s in production", async (description, production) => {
+])("queries the sandbox after %s in production", async (description, production) => {
   const purchase = await verifyReceipt({ production, sandbox: createStatusHandler({}) });
   expect(purchase.isEntitled).toBe(true);
 });
@@ -127,7 +133,7 @@ test("returns null when neither environment knows the transaction", async () => 
 });
 
 test.each([
-  ["status 401 and a sandbox miss", sendUnauthorized],
+  ["status 401 and a not-found in the sandbox", sendUnauthorized],
   ["status 429", (request, response) => response.status(429).json({ errorCode: 4290000 })],
   ["status 500", (request, response) => response.sendStatus(500)],
   ["an HTML page", (request, response) => response.send("<html></html>")],

@@ -4,8 +4,10 @@ import { assertSuccess, fetchStoreResource, sendStoreRequest } from "./storeRequ
 const TOKEN_EXPIRY_MARGIN_MS = 60_000;
 // A leading dot could turn the token into a relative path segment.
 const PURCHASE_TOKEN_PATTERN = /^[^.].{0,2000}$/;
+const UNKNOWN_PURCHASE_STATUSES = [400, 404, 410];
+const STATE_ACTIVE = "SUBSCRIPTION_STATE_ACTIVE";
 const ENTITLED_STATES = [
-  "SUBSCRIPTION_STATE_ACTIVE",
+  STATE_ACTIVE,
   "SUBSCRIPTION_STATE_IN_GRACE_PERIOD",
   "SUBSCRIPTION_STATE_CANCELED",
 ];
@@ -31,11 +33,9 @@ async function fetchAccessToken(tokenUrl, { clientEmail, privateKey }) {
 }
 
 function isUnknownPurchase({ status, body }) {
-  const reason = body?.error?.errors?.[0]?.reason;
-  // applicationNotFound means that our package name is wrong, which must not end anyone's Pro.
-  return (
-    [400, 404, 410].includes(status) && Boolean(body?.error) && reason !== "applicationNotFound"
-  );
+  if (!UNKNOWN_PURCHASE_STATUSES.includes(status) || !body?.error) return false;
+  // applicationNotFound means that packageName is wrong, which must not end Pro.
+  return body.error.errors?.[0]?.reason !== "applicationNotFound";
 }
 
 function toPurchase(subscription, { purchaseId, productId }) {
@@ -47,6 +47,7 @@ function toPurchase(subscription, { purchaseId, productId }) {
     replacedPurchaseId: subscription.linkedPurchaseToken,
     accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
     isEntitled: ENTITLED_STATES.includes(subscription.subscriptionState),
+    isRenewable: subscription.subscriptionState === STATE_ACTIVE,
     expiresAt: new Date(lineItem.expiryTime),
   };
 }

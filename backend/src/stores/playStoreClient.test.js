@@ -65,6 +65,7 @@ test("returns an active subscription", async () => {
     replacedPurchaseId: "older-token",
     accountId: "user-id",
     isEntitled: true,
+    isRenewable: true,
     expiresAt: new Date("2028-01-04T12:00:00.123Z"),
   });
 });
@@ -112,6 +113,11 @@ test.each([
 ])("state %s sets isEntitled to %s", async (state, expectedIsEntitled) => {
   const purchase = await verifySubscription({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
   expect(purchase.isEntitled).toBe(expectedIsEntitled);
+});
+
+test("a cancelled subscription is not renewable", async () => {
+  const purchase = await verifySubscription({ subscriptionState: "SUBSCRIPTION_STATE_CANCELED" });
+  expect(purchase.isRenewable).toBe(false);
 });
 
 test("accountId is null for a purchase made outside the app", async () => {

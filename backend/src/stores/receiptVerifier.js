@@ -5,9 +5,12 @@ import { createPlayStoreClient } from "./playStoreClient.js";
 /**
  * `appStore` and `playStore` hold each store's settings, or null if it is not configured.
  *
- * Both methods resolve to `{ purchaseId, replacedPurchaseId, accountId, isEntitled, expiresAt }`,
- * or to null if the store has no such purchase of `productId`. They reject with storeUnavailable
- * whenever the store gives no verdict.
+ * Both methods resolve to a purchase, or to null if the store has no such purchase of `productId`.
+ * They reject with storeUnavailable if the request to the store fails. A purchase has:
+ * - purchaseId, and replacedPurchaseId if it replaces an older purchase
+ * - accountId: the user id that the app passed to the store, or null
+ * - expiresAt, and isEntitled: whether the purchase grants Pro until then
+ * - isRenewable: the store's status is active, so a past expiresAt means that a renewal is pending
  */
 export function createReceiptVerifier({ productId, appStore, playStore }) {
   const clientByStore = {

@@ -4,7 +4,7 @@ import { addMilliseconds, MS_PER_MINUTE } from "../utils/time.js";
 
 const RETRY_DELAY_MS = 15 * MS_PER_MINUTE;
 
-/** Asks the stores about each subscription that is due, until none is left or `signal` aborts. */
+/** Queries the store for each subscription that is due, until none is left or `signal` aborts. */
 export async function refreshDueSubscriptions(dependencies, signal) {
   const { database, clock, logger } = dependencies;
   while (!signal?.aborted) {

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from "@hopperwise/core";
 import { beforeEach, expect, test, vi } from "vitest";
-import { createOwner, getHousehold } from "../../test/apiClient.js";
+import { activatePro, createOwner, getHousehold } from "../../test/apiClient.js";
 import { setUpTestBackend } from "../../test/setUpTestBackend.js";
 import { addMilliseconds, MS_PER_HOUR, MS_PER_MINUTE } from "../utils/time.js";
 import { refreshDueSubscriptions } from "./refreshDueSubscriptions.js";
@@ -15,9 +15,9 @@ beforeEach(async () => {
   owner = await createOwner(backend);
 });
 
-function setStorePurchase({ isEntitled = true, remainingMs = 30 * MS_PER_DAY } = {}) {
+function setStorePurchase({ remainingMs = 30 * MS_PER_DAY, ...overrides } = {}) {
   const expiresAt = addMilliseconds(backend.clock.getNow(), remainingMs);
-  fetchPurchase.mockResolvedValue({ isEntitled, expiresAt });
+  fetchPurchase.mockResolvedValue({ isEntitled: true, expiresAt, ...overrides });
   return expiresAt;
 }
 
@@ -28,7 +28,7 @@ function runTaskAfter(delayMs, signal) {
 
 const isProActive = async () => (await getHousehold(owner)).proActive;
 
-test("does not ask the store within a day of the last check", async () => {
+test("does not query the store within a day of the last check", async () => {
   await runTaskAfter(23 * MS_PER_HOUR);
   expect(fetchPurchase).not.toHaveBeenCalled();
 });
@@ -45,7 +45,7 @@ test("ends Pro within a day of a refund", async () => {
   expect(await isProActive()).toBe(false);
 });
 
-test("ends Pro but keeps the expiry when the store no longer knows the purchase", async () => {
+test("ends Pro but keeps the expiry when the store returns no purchase", async () => {
   const { proExpiresAt } = await getHousehold(owner);
   fetchPurchase.mockResolvedValue(null);
   await runTaskAfter(MS_PER_DAY);
@@ -58,6 +58,30 @@ test("ends Pro at an expiry that precedes the next daily check", async () => {
   expect(await isProActive()).toBe(true);
   await runTaskAfter(MS_PER_HOUR);
   expect(await isProActive()).toBe(false);
+});
+
+test("keeps Pro at its expiry while the store has not yet processed the renewal", async () => {
+  setStorePurchase({ isRenewable: true, remainingMs: MS_PER_DAY });
+  await runTaskAfter(MS_PER_DAY);
+  expect(await isProActive()).toBe(true);
+});
+
+test("ends Pro when the renewal is a day overdue", async () => {
+  setStorePurchase({ isRenewable: true, remainingMs: MS_PER_DAY });
+  await runTaskAfter(2 * MS_PER_DAY);
+  expect(await isProActive()).toBe(false);
+});
+
+test("does not overwrite a renewal that the owner sends during the check", async () => {
+  fetchPurchase.mockImplementation(async () => {
+    const expiredPurchase = { isEntitled: false, expiresAt: backend.clock.getNow() };
+    backend.receiptVerifier.renewPurchase(owner.purchase.receipt);
+    await activatePro(owner, owner.purchase).expect(200);
+    return expiredPurchase;
+  });
+  await backend.expirePro(owner.householdId);
+  await runTaskAfter(MS_PER_DAY);
+  expect(await isProActive()).toBe(true);
 });
 
 test.each([
