@@ -2,7 +2,11 @@ import { DEFAULT_SETTINGS } from "@hopperwise/core";
 import { useState } from "react";
 import { useRuntime } from "../../contexts/RuntimeContext.jsx";
 import { useRecordStore } from "../../hooks/store/useRecordStore.js";
-import { getDefaultBagSizeKg, getDefaultUnit } from "../../localization/regionalDefaults.js";
+import {
+  getDefaultBagSizeKg,
+  getDefaultSeasonStartMonth,
+  getDefaultUnit,
+} from "../../localization/regionalDefaults.js";
 
 function createInitialDraft(deviceLocale) {
   const unit = getDefaultUnit(deviceLocale);
