@@ -16,12 +16,13 @@ function summarizeColumn({ index, header, samples }, mapping) {
   return { index, header, field, sampleValues: samples.slice(0, SAMPLE_VALUE_COUNT) };
 }
 
+/** A generator, so that one implementation serves the synchronous and the batched entry point. */
 function* runParseSteps(text, options) {
   const table = readTable(text);
   if (table.error) return buildResult({ error: table.error });
 
-  const columns = describeColumns(table);
-  const requestedMapping = options.mapping ?? detectMapping(columns, options.recordType);
+  const columns = describeColumns(table, options.locale);
+  const requestedMapping = options.mapping ?? detectMapping(columns, options);
   const existingEntries = Object.entries(requestedMapping).filter(([, index]) => columns[index]);
   const { mapping, mappableFields, missingFields } = resolveImportMapping(
     Object.fromEntries(existingEntries),
@@ -44,12 +45,18 @@ function* runParseSteps(text, options) {
 }
 
 /**
- * Reads deliveries, refills and readings from CSV text. docs/import-and-backup.md describes the
- * result and its codes.
+ * Reads deliveries, refills and readings from CSV text.
  *
  * @param options `{ recordType, locale, unit, bagSizeKg, hopperCapacityKg, currency, now }` and
  *   the owner's overrides: `mapping`, and a value for any key of the result's `format`.
- * @returns `{ records, rowErrors, columns, mapping, mappableFields, format, error }`
+ * @returns An object with:
+ *   - `records`: without sync fields. A delivery has `supplierName` in place of `supplierId`.
+ *   - `rowErrors`: `[{ rowNumber, code, field, value, isSkipped }]`, numbered as in a spreadsheet.
+ *   - `columns`: `[{ index, header, field, sampleValues }]`.
+ *   - `mapping`: `{ [field]: columnIndex }`, with fields from `mappableFields`.
+ *   - `format`: `{ value, options, isAssumed }` for each of `dateOrder`, `decimalSeparator`,
+ *     `currency`, `quantityUnit` and `priceUnit`. `isAssumed` is true if the file is ambiguous.
+ *   - `error`: `{ code, rowNumber?, missingFields? }` if no row could be read, else null.
  */
 export function parseImportCsv(text, options) {
   const steps = runParseSteps(text, options);

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import { hasContent } from "./cells/text.js";
 import { findHeader, isDataRow, scoreHeaderRow } from "./columns/findHeader.js";
+import { stackTables } from "./columns/stackTables.js";
 import { exceedsByteLimit } from "./encoding.js";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from "./limits.js";
 
@@ -61,24 +62,26 @@ function detectDelimiter(text) {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-function splitTable(allRows) {
-  if (allRows.length === 0) return { error: { code: "emptyFile" } };
-  const { headers, titleRowCount, dataStartIndex } = findHeader(allRows.slice(0, HEAD_ROW_COUNT));
-  const rows = allRows.slice(dataStartIndex);
+function splitTable(fileRows) {
+  if (fileRows.length === 0) return { error: { code: "emptyFile" } };
+  const { titleRowCount } = findHeader(fileRows.slice(0, HEAD_ROW_COUNT));
+  const tableRows = stackTables(fileRows.slice(titleRowCount));
+  const { headers, dataStartIndex } = findHeader(tableRows.slice(0, HEAD_ROW_COUNT));
+  const rows = tableRows.slice(dataStartIndex);
   if (rows.length > MAX_IMPORT_ROW_COUNT) return { error: { code: "tooManyRows" } };
   if (headers.length < 2) return { error: { code: "notTable" } };
   if (rows.length === 0) return { error: { code: "noDataRows" } };
-  const titleRows = allRows.slice(0, titleRowCount);
-  const headerRows = allRows.slice(titleRowCount, dataStartIndex);
+  const titleRows = fileRows.slice(0, titleRowCount);
+  const headerRows = tableRows.slice(0, dataStartIndex);
   return { headers, titleRows, headerRows, rows, error: null };
 }
 
-/** Splits CSV text into `{ headers, titleRows, headerRows, rows }`, or returns `{ error }`. */
+/** Splits CSV text into `{ headers, titleRows, headerRows, rows, delimiter }` or `{ error }`. */
 export function readTable(fileText) {
   if (exceedsByteLimit(fileText, MAX_IMPORT_BYTES)) return { error: { code: "fileTooLarge" } };
   const text = fileText.replace(/^\uFEFF+/, "");
   const body = text.replace(SEPARATOR_LINE_PATTERN, "");
   const delimiter = SEPARATOR_LINE_PATTERN.exec(text)?.[1] ?? detectDelimiter(body);
   const { rows, error } = readRows(body, delimiter, HEAD_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1);
-  return error ? { error } : splitTable(rows);
+  return error ? { error } : { ...splitTable(rows), delimiter };
 }

@@ -26,9 +26,9 @@ export function sumAmountsKg(records) {
   return records.reduce((totalKg, record) => totalKg + record.amount, 0);
 }
 
-/** Names that differ only in letter case or white space belong to one supplier. */
+/** Names that differ only in letter case, white space or Unicode form belong to one supplier. */
 export function normalizeSupplierName(name) {
-  return name.trim().replace(/\s+/g, " ").toLowerCase();
+  return name.normalize("NFC").trim().replace(/\s+/g, " ").toLowerCase();
 }
 
 export function findSupplierByName(suppliers, name) {

@@ -46,6 +46,11 @@ describe("findSupplierByName", () => {
     expect(findSupplierByName([supplier], " FARM  shop ")).toBe(supplier);
   });
 
+  test("matches a decomposed accent with a composed one", () => {
+    const composedSupplier = buildSupplier("M\u00FCller");
+    expect(findSupplierByName([composedSupplier], "Mu\u0308ller")).toBe(composedSupplier);
+  });
+
   test("returns null for a deleted supplier", () => {
     expect(findSupplierByName([{ ...supplier, deleted: true }], "Farm shop")).toBeNull();
   });

@@ -114,6 +114,8 @@ const schemaByRecordType = new Map(
 
 /** Returns null for a valid record, otherwise a message that names the first invalid field. */
 export function findRecordError(record) {
+  // JSON.parse can create this own key. joi makes it the prototype, and so accepts missing fields.
+  if (record && Object.keys(record).includes("__proto__")) return '"__proto__" is not allowed';
   const schema = schemaByRecordType.get(record?.type) ?? commonSchema;
   return schema.validate(record).error?.message ?? null;
 }

@@ -52,6 +52,13 @@ describe("findRecordError", () => {
     expect(findRecordError(record)).toMatch(`"${fieldName}"`);
   });
 
+  test("rejects fields that are nested under a __proto__ key", () => {
+    const record = JSON.parse(
+      `{"type":"reading","__proto__":${JSON.stringify(buildReading(0, 90))}}`,
+    );
+    expect(findRecordError(record)).toMatch('"__proto__"');
+  });
+
   test.each([null, undefined, "text", 5])("rejects the non-object %s", (value) => {
     expect(findRecordError(value)).toEqual(expect.any(String));
   });

@@ -10,7 +10,8 @@ const RECORD_TYPE_BY_WORD = createWordMap({
 const TRUE_WORDS = createWordSet("yes y true x 1 full ja j wahr voll oui o vrai plein ✓ ✔");
 const FALSE_WORDS = createWordSet("no n false 0 - nein falsch non faux");
 const SUMMARY_WORDS = createWordSet(`total totals subtotal sum average summe summen gesamt insgesamt
-  gesamtsumme zwischensumme gesamtergebnis ergebnis durchschnitt mittelwert totaux somme moyenne`);
+  gesamtsumme zwischensumme jahressumme monatssumme gesamtergebnis ergebnis durchschnitt mittelwert
+  totaux somme moyenne`);
 
 export function parseRecordType(cell) {
   return RECORD_TYPE_BY_WORD.get(normalizeText(cell).replace(/[\s_-]/g, ""));

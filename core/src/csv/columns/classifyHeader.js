@@ -10,20 +10,25 @@ const SCORE_BY_MEANING = {
   quantity: 1,
   weight: 1,
   delivery: 1,
-  preferred: 1,
+  purchase: 1,
+  consumption: 1,
+  gross: 1,
   per: -1,
   surcharge: -1,
+  partial: -2,
 };
 // A weight outranks a bag count, which depends on the bag size.
 const SCORE_BY_UNIT = { bag: 2, percent: 1, unsupported: -4 };
 const WEIGHT_UNIT_SCORE = 3;
 // "Total cost" is the full price, but "Total bags" may be a running total.
 const TOTAL_SCORE_BY_FIELD = { cost: 2, amount: -1.5 };
+const POSSIBLE_COST_PATTERN = /^(?:total )?(?:amount|pounds|invoice|rechnung|brutto|facture|ttc)$/;
+const TON_UNITS = ["ton", "tonne", "shortTon"];
 
 const isBagWord = (token) => parseUnit(token) === "bag";
 
 function findMoneyField({ hasMeaning, measure }) {
-  if (hasMeaning("surcharge") && !hasMeaning("total", "price", "preferred")) return null;
+  if (hasMeaning("surcharge") && !hasMeaning("total", "price", "purchase", "gross")) return null;
   if (hasMeaning("unitPrice", "unit")) return "price";
   if (measure) return measure.unit === "percent" ? null : "price";
   // "Cost per day" is a derived figure.
@@ -40,7 +45,8 @@ function findQuantityField({ hasMeaning, measure, tokens }) {
   if (hasMeaning("per") && hasMeaning("secondaryDate")) return null;
   if (hasMeaning("level")) return hasMeaning("after") ? "levelAfter" : "level";
   if (hasMeaning("remaining")) return "level";
-  if (hasMeaning("quantity", "weight", "count", "secondaryQuantity")) return "amount";
+  if (hasMeaning("quantity", "weight", "count", "consumption", "secondaryQuantity"))
+    return "amount";
   if (hasMeaning("hopper") || measure?.unit === "percent") return "level";
   return measure ? "amount" : null;
 }
@@ -53,8 +59,9 @@ function findField(header) {
   }
   if (hasMeaning("time")) return hasMeaning("exact") ? "exactTime" : "time";
   if (hasMeaning("currency")) return "currency";
-  if (currencyToken || hasMeaning("cost", "price", "unitPrice", "minorUnit"))
+  if (currencyToken || hasMeaning("cost", "price", "unitPrice", "minorUnit")) {
     return findMoneyField(header);
+  }
   const textField = ["note", "supplier", "unit", "type", "filledToTop"].find((field) =>
     hasMeaning(field),
   );
@@ -72,6 +79,13 @@ function scoreHeader({ tokens, hasMeaning, measure, currencyToken }, field) {
     else score += SCORE_BY_MEANING[meaning] ?? 0;
   }
   return score;
+}
+
+function findImpliedRecordType({ hasMeaning, measure }) {
+  if (hasMeaning("consumption")) return "refill";
+  return hasMeaning("purchase", "delivery") || TON_UNITS.includes(measure?.unit)
+    ? "delivery"
+    : null;
 }
 
 function splitHeaderTokens(text) {
@@ -94,16 +108,19 @@ export function classifyHeader(text) {
   const currencyToken = findCurrencyToken(tokens);
   const header = { tokens, hasMeaning, measure, currencyToken };
   const field = findField(header);
+  const mayBeCost = POSSIBLE_COST_PATTERN.test(tokens.join(" "));
   return {
     field,
     score: scoreHeader(header, field),
     measure:
       field === "bagSize" ? findMeasure(tokens.filter((token) => !isBagWord(token))) : measure,
-    currencyToken,
+    currencyToken: mayBeCost && tokens.includes("pounds") ? "£" : currencyToken,
+    impliedRecordType: findImpliedRecordType(header),
     isCount: hasMeaning("count"),
     isUnitPrice: field === "price" && (measure !== null || hasMeaning("unitPrice", "unit", "per")),
     isInMinorUnits: hasMeaning("minorUnit"),
-    mayBeCost: tokens.join(" ") === "amount",
-    mayBeFee: field === "cost" && hasMeaning("delivery") && !hasMeaning("total", "preferred"),
+    mayBeCost,
+    mayBeFee:
+      field === "cost" && hasMeaning("delivery") && !hasMeaning("total", "purchase", "gross"),
   };
 }

@@ -1,10 +1,14 @@
+import { getDecimalSeparator } from "../../units/index.js";
 import { parseCurrency } from "../cells/currencies.js";
 import { isDateCell } from "../cells/dates.js";
 import { parseRecordType } from "../cells/keywords.js";
-import { splitNumberCell } from "../cells/numbers.js";
+import { parseNumberCell, splitNumberCell } from "../cells/numbers.js";
 import { classifyHeader } from "./classifyHeader.js";
+import { isDataRow } from "./findHeader.js";
+import { resolveField } from "./resolveField.js";
 
 const SAMPLE_COUNT = 20;
+const OTHER_TYPE_SCORE = -4;
 
 function collectSamples(rows, columnIndex) {
   const samples = [];
@@ -30,46 +34,36 @@ function confirmField(field, samples) {
   return mayHoldDates && matchesMajority(samples, isDateCell) ? "date" : field;
 }
 
-/** Returns `classifyHeader`'s result for each column, with its `index`, `header` and `samples`. */
-export function describeColumns({ headers, rows }) {
+/**
+ * Returns `classifyHeader`'s result for each column, with its `index`, its `header`, its first
+ * non-empty cells as `samples`, and its `numbers` in the first data rows (0 for any other cell).
+ */
+export function describeColumns({ headers, rows }, locale) {
+  const dataRows = rows.slice(0, SAMPLE_COUNT).filter(isDataRow);
+  const parseValue = (cell = "") => parseNumberCell(cell, getDecimalSeparator(locale))?.value ?? 0;
   return headers.map((header, index) => {
     const samples = collectSamples(rows, index);
+    const numbers = dataRows.map(({ cells }) => parseValue(cells[index]));
     const description = classifyHeader(header);
     const field = confirmField(description.field, samples);
-    return { ...description, field, index, header, samples };
+    return { ...description, field, index, header, samples, numbers };
   });
 }
 
-/** Beside a quantity and without a cost column, an "Amount" such as 380.50 is the cost. */
-function isInvoiceAmount({ mayBeCost, samples }, columns) {
-  return (
-    mayBeCost &&
-    samples.some((cell) => /[.,]\d\d$/.test(cell)) &&
-    columns.some((other) => other.field === "amount" && !other.mayBeCost) &&
-    !columns.some((other) => ["cost", "unit"].includes(other.field))
-  );
-}
-
-/** Corrects the field of a money column by the file's other money columns. */
-function resolveField(column, columns) {
-  if (isInvoiceAmount(column, columns)) return "cost";
-  const { field, mayBeFee, isUnitPrice } = column;
-  const isGoodsCost = (other) => ["cost", "price"].includes(other.field) && !other.mayBeFee;
-  // Beside another cost, "Delivery cost" is a transport fee.
-  if (mayBeFee && columns.some(isGoodsCost)) return null;
-  // Beside "Price per bag", a bare "Price" is the total.
-  const isTotal = field === "price" && !isUnitPrice && columns.some((other) => other.isUnitPrice);
-  return isTotal ? "cost" : field;
+/** "Bags bought" is the last choice for refills, and "Bags used" for deliveries. */
+function scoreColumn({ score, impliedRecordType }, recordType) {
+  return impliedRecordType && impliedRecordType !== recordType ? score + OTHER_TYPE_SCORE : score;
 }
 
 /** Returns `{ [field]: columnIndex }` with the best column of each recognized field. */
-export function detectMapping(columns, recordType) {
+export function detectMapping(columns, options) {
+  const { recordType } = options;
+  const scores = columns.map((column) => scoreColumn(column, recordType));
   const mapping = {};
-  for (const column of columns) {
-    const field = resolveField(column, columns);
+  for (const [index, column] of columns.entries()) {
+    const field = resolveField(column, columns, options);
     if (!field) continue;
-    const bestColumn = columns[mapping[field]];
-    if (!bestColumn || column.score > bestColumn.score) mapping[field] = column.index;
+    if (!(field in mapping) || scores[index] > scores[mapping[field]]) mapping[field] = index;
   }
   if (recordType === "reading" && mapping.type === undefined) {
     mapping.level ??= mapping.levelAfter ?? mapping.amount;

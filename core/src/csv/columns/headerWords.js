@@ -38,19 +38,27 @@ export const MEANING_BY_WORD = createWordMap({
 
   // The remaining meanings rank or exclude columns that compete for one field.
   delivery: "delivery lieferung livraison",
-  preferred: `delivered purchase purchased bought geliefert gekauft livre livree livres achat gross
-    incl brutto inkl ttc`,
-  derived: `stock storage inventory balance cumulative running average avg rate bestand lagerbestand
-    restbestand lager vorrat kumuliert durchschnitt cumul cumule moyenne moyen`,
+  purchase: `delivered purchase purchased bought geliefert gekauft einkauf zugang livre livree livres
+    achat achats achete achetes`,
+  consumption: `used usage burned burnt consumed consumption verbrauch verbraucht consommation
+    consomme consommes brules utilises`,
+  gross: "gross inc incl including brutto inkl ttc",
+  partial: "am pm ex ht",
+  derived: `stock storage inventory balance cumulative running ytd average avg rate bestand
+    lagerbestand restbestand lager vorrat kumuliert durchschnitt cumul cumule moyenne moyen`,
   remaining: "left remaining rest restant restants restante reste",
-  surcharge: `fee fees shipping freight tax vat deposit discount mwst ust versand fracht rabatt tva
-    frais remise`,
+  surcharge: `fee fees charge shipping freight transport tax vat deposit discount mwst ust versand
+    fracht pauschale pfand rabatt tva frais port remise`,
 });
 
 /** Rewrites header phrases whose meaning their separate words do not give. */
 export const HEADER_REPLACEMENTS = [
   [/(tonnen|kilo|sack)preis/i, "preis pro $1"],
+  [/\w*pauschale|(?:liefer|versand|transport|fracht)kosten/i, "pauschale"],
   [/(cost|price|paid)\W+(?:in )?pounds/i, "$1 £"],
-  [/\(to\.?\)/i, "(tonnen)"],
+  [/([([/] ?|\b(?:in|pro|je) )to\b(?! \w)/i, "$1tonnen"],
   [/\(livres\)/i, "(lb)"],
+  [/(^|\()p\/kg/, "$1pence/kg"],
+  [/\bon hand\b/i, "stock"],
+  [/\b(?:to date|so far)\b/i, "cumulative"],
 ];

@@ -3,20 +3,19 @@ import { resolveDate } from "../cells/dates.js";
 // The year 2033, month 11 and day 22 are distinguishable in any numeric date format.
 const PROBE_DATE = new Date(2033, 10, 22, 12);
 
-/** Returns the date orders that `locale`'s users write, the most likely first. */
-function listLocaleOrders(locale) {
-  const text = new Intl.DateTimeFormat(locale).format(PROBE_DATE);
-  const isMonthFirst = text.indexOf("11") < text.indexOf("22");
-  const orders = isMonthFirst ? ["monthFirst", "dayFirst"] : ["dayFirst", "monthFirst"];
-  return /^(20)?33/.test(text) ? ["yearFirst", ...orders] : orders;
-}
-
+/** Returns the orders in which `locale`'s users may have written `cells`, the most likely first. */
 function listCandidateOrders(cells, locale) {
-  const orders = listLocaleOrders(locale);
-  // No locale writes the month first with dots, and "25-09-12" may be a shortened ISO date.
-  if (cells.every((cell) => /\d\. ?\d+\./.test(cell))) orders.unshift("dayFirst");
-  if (cells.every((cell) => /\d\d-\d\d-\d\d\b/.test(cell))) orders.push("yearFirst");
-  return [...new Set(orders)];
+  // No locale writes the month first with dots.
+  const hasDots = cells.every((cell) => /\d\. ?\d+\./.test(cell));
+  const probeText = new Intl.DateTimeFormat(locale).format(PROBE_DATE);
+  const isMonthFirst = !hasDots && probeText.indexOf("11") < probeText.indexOf("22");
+  const orders = isMonthFirst ? ["monthFirst", "dayFirst"] : ["dayFirst", "monthFirst"];
+
+  // "25-09-12" may be a shortened ISO date.
+  const mayBeIsoDates = cells.every((cell) => /\d\d-\d\d-\d\d\b/.test(cell));
+  const isYearFirstLocale = /^(20)?33/.test(probeText);
+  if (mayBeIsoDates && isYearFirstLocale) return ["yearFirst", ...orders];
+  return mayBeIsoDates || isYearFirstLocale ? [...orders, "yearFirst"] : orders;
 }
 
 /**

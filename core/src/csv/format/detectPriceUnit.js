@@ -1,43 +1,46 @@
-import { convertQuantityToKg, QUANTITY_UNITS, resolveTon } from "../cells/quantityUnits.js";
+import { isBlankNumber } from "../cells/numbers.js";
+import { QUANTITY_UNITS, resolveTon } from "../cells/quantityUnits.js";
+import { countPriceUnits } from "../rows/readCost.js";
+import { readQuantity } from "../rows/readQuantity.js";
+import { captureRowError, getCell, getNumber } from "../rows/rowAccess.js";
+import { findPlausibleCandidate } from "./findPlausibleCandidate.js";
 
-const OPTIONS = ["total", "rowUnit", ...QUANTITY_UNITS];
-// Bounds of a plausible pellet price, for currencies whose unit has a similar value.
-const MIN_PRICE_PER_KG = 0.15;
-const MAX_PRICE_PER_KG = 1.5;
-const BOUNDED_CURRENCIES = ["EUR", "USD", "GBP", "CHF", "CAD", "AUD", "NZD"];
+const SAMPLE_COUNT = 50;
 
-/** Returns how many times a price in `priceUnit` is paid for a `{ value, amountKg }` quantity. */
-export function countPriceUnits(quantity, priceUnit, sizes) {
-  if (priceUnit === "total") return 1;
-  if (priceUnit === "rowUnit") return quantity.value;
-  return quantity.amountKg / convertQuantityToKg(1, priceUnit, sizes);
-}
-
-function countPlausiblePrices(samples, priceUnit, sizes) {
-  return samples.filter(({ price, quantity }) => {
-    const pricePerKg = (price * countPriceUnits(quantity, priceUnit, sizes)) / quantity.amountKg;
-    return pricePerKg >= MIN_PRICE_PER_KG && pricePerKg <= MAX_PRICE_PER_KG;
-  }).length;
+function inferPriceUnit(rows, candidates, context) {
+  const samples = rows
+    .slice(0, SAMPLE_COUNT)
+    .map((row) => ({
+      price: getNumber(row, "price", context),
+      quantity: captureRowError(() => readQuantity(row, "amount", context)).result,
+    }))
+    .filter(({ quantity }) => quantity);
+  return findPlausibleCandidate(candidates, context.format.currency.value, (priceUnit) =>
+    samples.map(
+      ({ price, quantity }) =>
+        (price * countPriceUnits(quantity, priceUnit, context.sizes)) / quantity.amountKg,
+    ),
+  );
 }
 
 /**
- * Decides what a price column refers to: the whole delivery ("total"), the unit of the row's
- * quantity ("rowUnit") or a fixed unit. If the header does not say, the choice is the first that
- * makes the most `{ price, quantity }` samples a plausible pellet price.
+ * Chooses what the price of a row without a cost refers to: the whole delivery ("total"), the unit
+ * of the row's quantity ("rowUnit") or a fixed unit.
  */
-export function detectPriceUnit(column, samples, { format, sizes }) {
-  if (column.measure) {
-    const value = resolveTon(column.measure.unit, sizes.appUnit);
-    const isSupported = QUANTITY_UNITS.includes(value);
-    return { value: isSupported ? value : null, options: OPTIONS, isAssumed: !isSupported };
+export function detectPriceUnit(rows, context) {
+  const hasValue = (row, field) => !isBlankNumber(getCell(row, field, context));
+  const pricedRows = rows.filter((row) => hasValue(row, "price") && !hasValue(row, "cost"));
+  if (pricedRows.length === 0) return { value: "total", options: [], isAssumed: false };
+
+  const { appUnit } = context.sizes;
+  const unitCandidates = ["rowUnit", "bag", resolveTon("ton", appUnit), appUnit];
+  const options = ["total", ...unitCandidates];
+  const { measure, isUnitPrice } = context.columns[context.mapping.price];
+  if (measure) {
+    const unit = resolveTon(measure.unit, appUnit);
+    const isSupported = QUANTITY_UNITS.includes(unit);
+    return { value: isSupported ? unit : null, options, isAssumed: !isSupported };
   }
-  const unitCandidates = ["rowUnit", "bag", resolveTon("ton", sizes.appUnit)];
-  const candidates = column.isUnitPrice ? unitCandidates : ["total", ...unitCandidates];
-  const counts = candidates.map((priceUnit) =>
-    BOUNDED_CURRENCIES.includes(format.currency.value)
-      ? countPlausiblePrices(samples, priceUnit, sizes)
-      : 0,
-  );
-  const value = candidates[counts.indexOf(Math.max(...counts))];
-  return { value, options: OPTIONS, isAssumed: true };
+  const value = inferPriceUnit(pricedRows, isUnitPrice ? unitCandidates : options, context);
+  return { value, options, isAssumed: true };
 }

@@ -2,9 +2,8 @@ import { MAX_COST_MINOR } from "../../records/index.js";
 import { convertToMinorUnits } from "../../units/index.js";
 import { parseCurrency } from "../cells/currencies.js";
 import { isBlankNumber } from "../cells/numbers.js";
-import { parseUnit } from "../cells/quantityUnits.js";
+import { convertQuantityToKg, parseUnit } from "../cells/quantityUnits.js";
 import { normalizeText } from "../cells/text.js";
-import { countPriceUnits } from "../format/detectPriceUnit.js";
 import { readSizes } from "./readQuantity.js";
 import { getCell, RowError } from "./rowAccess.js";
 
@@ -30,11 +29,21 @@ function findPriceMeasure(field, cell, unitLabel, context) {
   return { unit, factor: unit === measure?.unit ? measure.factor : 1, source: header };
 }
 
-/** Returns the row's own bag count, which a price per bag refers to, or 0 without one. */
+/** Returns how many times a price in `priceUnit` is paid for a `{ value, amountKg }` quantity. */
+export function countPriceUnits(quantity, priceUnit, sizes) {
+  if (priceUnit === "total") return 1;
+  if (priceUnit === "rowUnit") return quantity.value;
+  return quantity.amountKg / convertQuantityToKg(1, priceUnit, sizes);
+}
+
+/** Returns the bag count beside the row's weight, which a price per bag refers to, or 0. */
 function readBagCount(row, { columns, mapping, parseNumber }) {
+  const amountMeasure = columns[mapping.amount].measure;
+  const isWeight = amountMeasure?.factor === 1 && amountMeasure.unit !== "bag";
+  if (!isWeight) return 0;
   const column = columns.find(
-    ({ field, measure, index }) =>
-      field === "amount" && measure?.unit === "bag" && index !== mapping.amount,
+    ({ field, measure, impliedRecordType }) =>
+      field === "amount" && measure?.unit === "bag" && impliedRecordType !== "refill",
   );
   return Math.max(0, parseNumber(row.cells[column?.index] ?? "")?.value ?? 0);
 }

@@ -23,6 +23,9 @@ describe("units", () => {
     ["Quantity;Bag size (kg)", "2;18", 36],
     ["Quantity;Price per bag", "2;6", 30],
     ["Menge;€/t", "4500;300", 4500],
+    ["Menge in to", "4,2", 4200],
+    ["Quantity;Cost", "65;380", 975],
+    ["Quantity;Cost", "4;1200", 4000],
   ])("reads %s of %s as %d kg", (header, row, expectedKg) => {
     expect(parseField("amount", buildCsv(header, row))).toEqual([expect.closeTo(expectedKg)]);
   });

@@ -1,6 +1,6 @@
 import { parseBoolean, parseRecordType } from "../cells/keywords.js";
 import { isBlankNumber } from "../cells/numbers.js";
-import { hasContent } from "../cells/text.js";
+import { checkCellAlignment } from "./checkCellAlignment.js";
 import { readCost } from "./readCost.js";
 import { readDate, readInstant } from "./readDate.js";
 import { readLevelKg, readPositiveQuantity } from "./readQuantity.js";
@@ -55,10 +55,7 @@ const READER_BY_RECORD_TYPE = { delivery: readDelivery, refill: readRefill, read
 
 /** Returns the record in `row`, or throws a RowError. */
 export function readRecord(row, context) {
-  // An unquoted delimiter, such as a decimal comma, shifts all later cells.
-  const extraCell = row.cells.slice(context.columns.length).find(hasContent);
-  if (extraCell) throw new RowError("extraCells", null, extraCell);
-
+  checkCellAlignment(row, context);
   const typeCell = getCell(row, "type", context);
   const type = "type" in context.mapping ? parseRecordType(typeCell) : context.recordType;
   if (!type) throw new RowError("unknownType", "type", typeCell);

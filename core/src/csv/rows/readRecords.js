@@ -1,12 +1,13 @@
 import { containsSummaryWord, isSummaryWord } from "../cells/keywords.js";
+import { isBlankNumber } from "../cells/numbers.js";
 import { hasContent, normalizeText } from "../cells/text.js";
 import { isDataRow, listHeaderFields } from "../columns/findHeader.js";
 import { readRecord } from "./readRecord.js";
-import { captureRowError, getCell } from "./rowAccess.js";
+import { captureRowError, getCell, getNumber } from "./rowAccess.js";
 
 const BATCH_SIZE = 500;
 const MAX_VALUE_LENGTH = 80;
-const SKIPPED_CODES = ["totalRow", "textRow"];
+const SKIPPED_CODES = ["totalRow", "textRow", "emptyDay"];
 
 function buildRowError({ rowNumber, cells }, { code, field = null, value }) {
   return {
@@ -44,10 +45,19 @@ function classifyUndatedRow(row, headerRows, context) {
   return !hasQuantity && row.cells.filter(hasContent).length === 1 ? { code: "textRow" } : null;
 }
 
+/** A daily log also has a row for each day without a refill or reading. */
+function isEmptyDay(row, context) {
+  const { mapping, recordType, quantityField } = context;
+  if ("type" in mapping || recordType === "delivery") return false;
+  if (isBlankNumber(getCell(row, quantityField, context))) return true;
+  return recordType === "refill" && getNumber(row, "amount", context) === 0;
+}
+
+/** Returns `{ code, value }` for a row that is not meant as a record, else null. */
 function classifyLayoutRow(row, headerRows, context) {
-  if (!context.splitDate(getCell(row, "date", context))) {
-    return classifyUndatedRow(row, headerRows, context);
-  }
+  const dateCell = getCell(row, "date", context);
+  if (!context.splitDate(dateCell)) return classifyUndatedRow(row, headerRows, context);
+  if (isEmptyDay(row, context)) return { code: "emptyDay", value: dateCell };
   const mayHoldLabel = context.mapping.date !== 0 && !isFreeTextColumn(0, context);
   return mayHoldLabel && isSummaryWord(row.cells[0]) ? { code: "totalRow" } : null;
 }
@@ -69,7 +79,7 @@ export function* readRecords({ titleRows, headerRows, rows }, context) {
     if (layout?.code === "repeatedHeader") {
       isInOtherTable = false;
     } else if (layout || isInOtherTable) {
-      isInOtherTable ||= layout.code === otherTable.code;
+      if (layout?.code === otherTable.code) isInOtherTable = true;
       rowErrors.push(buildRowError(row, layout ?? otherTable));
     } else {
       const { result, rowError } = captureRowError(() => readRecord(row, context));

@@ -13,6 +13,11 @@ export function getCell(row, field, { mapping }) {
   return field in mapping ? (row.cells[mapping[field]] ?? "") : "";
 }
 
+/** Returns the number in the cell mapped to `field`, or undefined. */
+export function getNumber(row, field, context) {
+  return context.parseNumber(getCell(row, field, context))?.value;
+}
+
 /** Returns `{ result }` of `readValue()`, or `{ rowError }` if it rejects the row. */
 export function captureRowError(readValue) {
   try {

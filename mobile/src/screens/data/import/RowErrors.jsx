@@ -11,7 +11,8 @@ import { ScreenHeading } from "../../household/ScreenHeading.jsx";
 
 const SHOWN_COUNT = 5;
 
-const getRowKey = ({ rowNumber }) => String(rowNumber);
+// Side-by-side tables share row numbers.
+const getRowKey = ({ rowNumber }, index) => `${rowNumber}-${index}`;
 
 function RowErrorRow({ rowError: { rowNumber, code, value, isSkipped } }) {
   const { t } = useLocalization();
@@ -32,8 +33,8 @@ export function RowErrorsSection({ rowErrors, onShowAll }) {
   if (rowErrors.length === 0) return null;
   return (
     <ListSection title={t("import.rows.section")}>
-      {rowErrors.slice(0, SHOWN_COUNT).map((rowError) => (
-        <RowErrorRow key={getRowKey(rowError)} rowError={rowError} />
+      {rowErrors.slice(0, SHOWN_COUNT).map((rowError, index) => (
+        <RowErrorRow key={getRowKey(rowError, index)} rowError={rowError} />
       ))}
       {rowErrors.length > SHOWN_COUNT && (
         <ListRow
