@@ -1,5 +1,6 @@
 import express from "express";
 import helmet from "helmet";
+import { disableCaching } from "./middlewares/cacheControl.js";
 import { handleError, rejectUnknownRoute } from "./middlewares/errorHandler.js";
 import { createRateLimiter, DEFAULT_RATE_LIMITS } from "./middlewares/rateLimiter.js";
 import { accountRoutes } from "./routes/accountRoutes.js";
@@ -23,7 +24,7 @@ export function createApp({
   app.set("trust proxy", trustedProxyCount);
   app.set("etag", false);
 
-  app.use(helmet());
+  app.use(helmet(), disableCaching);
   app.use("/health", healthRoutes);
   app.use(createRateLimiter(rateLimits.allRoutes));
   app.use("/sync", syncRoutes);

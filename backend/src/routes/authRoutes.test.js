@@ -71,6 +71,25 @@ describe("POST /auth/verify", () => {
     expect((await signIn(backend, ` ${user.email.toUpperCase()} `)).id).toBe(user.id);
   });
 
+  test.each([
+    ["a zero-width space", "\u200bcellar@example.com \u200b", "cellar@example.com"],
+    ["a soft hyphen", "attic@exam\u00adple.com", "attic@example.com"],
+    ["a full-width letter", "garage@\uff45xample.com", "garage@example.com"],
+    ["a combining accent", "rene\u0301@example.com", "ren\u00e9@example.com"],
+    ["a Punycode domain", "info@xn--mller-kva.example", "info@müller.example"],
+  ])("finds the account from an address with %s", async (description, variant, email) => {
+    const user = await signIn(backend, email);
+    const code = await requestLoginCode(backend, email);
+    const { body } = await verifyLoginCode(backend, variant, code).expect(200);
+    expect(body.user.id).toBe(user.id);
+  });
+
+  test("forbids caching of the response that holds the token", async () => {
+    const email = createEmailAddress();
+    const response = await verifyLoginCode(backend, email, await requestLoginCode(backend, email));
+    expect(response.get("Cache-Control")).toBe("no-store");
+  });
+
   test("refuses a code that was sent to another address", async () => {
     const code = await requestLoginCode(backend, createEmailAddress());
     const response = await verifyLoginCode(backend, createEmailAddress(), code);

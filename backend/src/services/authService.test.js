@@ -87,6 +87,13 @@ describe("code limits", () => {
     expect(outcomes).toEqual({ 204: 5, "429 tooManyRequests": 3 });
   });
 
+  test("another spelling of an address shares its limit", async () => {
+    const email = createEmailAddress();
+    await Promise.all(buildCodeRequests(5, email));
+    const response = await postCodeRequest(email.replace("@", "@\u00ad"));
+    expect(formatOutcome(response)).toBe("429 tooManyRequests");
+  });
+
   test("the 11th request of a day is told to retry when the first is a day old", async () => {
     const email = createEmailAddress();
     await exhaustDailyLimit(email);
