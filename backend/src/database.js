@@ -26,6 +26,11 @@ export function createDatabase({ databaseUrl, logger }) {
   });
 }
 
+/** Rejects if the database does not respond, also on a connection that is already open. */
+export async function pingDatabase(database) {
+  await database.raw("SELECT 1").timeout(CONNECTION_TIMEOUT_MS);
+}
+
 /** Serializes instances that start together. Knex's own lock does not cover an empty database. */
 export function migrateDatabase(database) {
   return database.transaction(async (transaction) => {

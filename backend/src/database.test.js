@@ -2,7 +2,6 @@ import { buildReading } from "@hopperwise/core/test/builders.js";
 import { expect, onTestFinished, test } from "vitest";
 import { createTemporaryDatabase, runAdminStatement } from "../../dev/backend/localDatabase.js";
 import {
-  createAnonymousClient,
   createOwner,
   formatOutcome,
   postSync,
@@ -16,15 +15,12 @@ import {
   waitForBlockedQueries,
 } from "../test/concurrency.js";
 import { listIds } from "../test/records.js";
-import { startFailingServer, startInstance, startUnresponsiveServer } from "../test/servers.js";
 import { setUpTestBackend } from "../test/setUpTestBackend.js";
 import { createDatabase, migrateDatabase } from "./database.js";
 
 const TERMINATION_TIMEOUT_MS = 20_000;
 
 const backend = setUpTestBackend();
-
-const getHealth = (instance) => createAnonymousClient(instance).get("/health");
 
 /** Terminates the connection of a push after it has written its records, before it commits. */
 async function interruptPush(owner, changes) {
@@ -40,21 +36,6 @@ async function interruptPush(owner, changes) {
   return response;
 }
 
-test("GET /health returns 200 while the database responds", async () => {
-  expect((await getHealth(backend).expect(200)).body).toEqual({ status: "ok" });
-});
-
-test.each([
-  ["closes the connection", startFailingServer],
-  ["does not respond", startUnresponsiveServer],
-])("GET /health returns 503 if the database %s", async (description, startDatabaseServer) => {
-  const databaseUrl = `postgres://user@${await startDatabaseServer()}/hopperwise`;
-  const database = createDatabase({ databaseUrl, logger: backend.logger });
-  onTestFinished(() => database.destroy());
-  const response = await getHealth(await startInstance(backend, { database }));
-  expect(formatOutcome(response)).toBe("503 serviceUnavailable");
-});
-
 test("sync recovers after every pooled connection is terminated", async () => {
   const owner = await createOwner(backend);
   await runAdminStatement(
@@ -64,10 +45,14 @@ test("sync recovers after every pooled connection is terminated", async () => {
   expect(formatOutcome(await postSync(owner, { changes: [buildReading(0, 50)] }))).toBe("200");
 });
 
-test("a push that loses its connection returns serviceUnavailable and stores nothing", async () => {
-  const owner = await createOwner(backend);
-  const response = await interruptPush(owner, [buildReading(0, 50)]);
+test("a push that loses its connection returns serviceUnavailable", async () => {
+  const response = await interruptPush(await createOwner(backend), [buildReading(0, 50)]);
   expect(formatOutcome(response)).toBe("503 serviceUnavailable");
+});
+
+test("a push that loses its connection stores nothing", async () => {
+  const owner = await createOwner(backend);
+  await interruptPush(owner, [buildReading(0, 50)]);
   expect((await pullAllPages(owner)).records).toEqual([owner.settings]);
 });
 

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { pino } from "pino";
 import { createApp } from "./app.js";
-import { createDatabase, migrateDatabase } from "./database.js";
+import { createDatabase, migrateDatabase, pingDatabase } from "./database.js";
 import { createMailer } from "./mail/mailer.js";
 import { startServer } from "./server.js";
 import { readSettings, SettingsError } from "./settings.js";
@@ -25,7 +25,7 @@ function createDependencies(settings) {
 
 async function assertDatabaseReachable(database) {
   try {
-    await database.raw("SELECT 1");
+    await pingDatabase(database);
   } catch (error) {
     throw new SettingsError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   }

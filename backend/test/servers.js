@@ -1,10 +1,11 @@
 import { once } from "node:events";
-import { createServer } from "node:net";
+import { connect, createServer } from "node:net";
 import { onTestFinished } from "vitest";
 import { createApp } from "../src/app.js";
 import { startServer } from "../src/server.js";
 
 const HOST = "127.0.0.1";
+const DEFAULT_POSTGRES_PORT = 5432;
 
 /** Serves `app` on loopback until the current test ends, and returns its URL. */
 export async function serveApp(app) {
@@ -31,3 +32,20 @@ export const startFailingServer = () => startTcpServer((socket) => socket.destro
 
 /** Returns the "host:port" of a server that accepts connections and never responds. */
 export const startUnresponsiveServer = () => startTcpServer((socket) => socket.resume());
+
+/** Forwards connections to `databaseUrl`. After `discardRequests()`, the open ones get no response. */
+export async function startDatabaseProxy(databaseUrl) {
+  const { hostname, port } = new URL(databaseUrl);
+  const clientSockets = [];
+  const proxyUrl = new URL(databaseUrl);
+  proxyUrl.host = await startTcpServer((clientSocket) => {
+    const databaseSocket = connect(port || DEFAULT_POSTGRES_PORT, hostname);
+    clientSocket.pipe(databaseSocket).pipe(clientSocket);
+    clientSocket.on("close", () => databaseSocket.destroy());
+    clientSockets.push(clientSocket);
+  });
+  return {
+    databaseUrl: proxyUrl.href,
+    discardRequests: () => clientSockets.forEach((socket) => socket.unpipe().resume()),
+  };
+}

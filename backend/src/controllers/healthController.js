@@ -1,4 +1,6 @@
+import { assertDatabaseAvailable } from "../services/healthService.js";
+
 export async function getHealth({ app }, response) {
-  await app.locals.database.raw("SELECT 1");
+  await assertDatabaseAvailable(app.locals);
   response.json({ status: "ok" });
 }
