@@ -37,7 +37,8 @@ export async function findHouseholdOfUser(database, userId) {
       role: "role",
       joinedAt: "joined_at",
     });
-  return { ...household, members };
+  // The membership can end between the two queries.
+  return members.some((member) => member.userId === userId) ? { ...household, members } : null;
 }
 
 export async function insertHousehold(database, { ownerUserId, now }) {
