@@ -21,27 +21,27 @@ function readServiceAccount(path) {
 }
 
 // An environment file sets a variable that is left blank to "".
-const text = Joi.string().empty("");
-const integer = Joi.number().integer().min(0).empty("");
+const textSchema = Joi.string().empty("");
+const integerSchema = Joi.number().integer().min(0).empty("");
 
 // No message may quote a value or a file's content, because these hold secrets.
 const environmentSchema = Joi.object({
-  DATABASE_URL: text.uri({ scheme: ["postgres", "postgresql"] }).required(),
-  SMTP_URL: text.uri({ scheme: ["smtp", "smtps"] }).required(),
-  EMAIL_FROM: text.email({ tlds: false }).required(),
-  HOST: text.hostname(),
-  PORT: integer.port().default(4000),
-  TRUSTED_PROXY_COUNT: integer.default(0),
-  LOG_LEVEL: text.valid("info", "warn", "error", "silent").default("info"),
-  PRO_PRODUCT_ID: text.default("hopperwise_pro"),
-  APP_STORE_BUNDLE_ID: text,
-  APP_STORE_ISSUER_ID: text,
-  APP_STORE_KEY_ID: text,
-  APP_STORE_KEY_FILE: text
+  DATABASE_URL: textSchema.uri({ scheme: ["postgres", "postgresql"] }).required(),
+  SMTP_URL: textSchema.uri({ scheme: ["smtp", "smtps"] }).required(),
+  EMAIL_FROM: textSchema.email({ tlds: false }).required(),
+  HOST: textSchema.hostname(),
+  PORT: integerSchema.port().default(4000),
+  TRUSTED_PROXY_COUNT: integerSchema.default(0),
+  LOG_LEVEL: textSchema.valid("info", "warn", "error", "silent").default("info"),
+  PRO_PRODUCT_ID: textSchema.default("hopperwise_pro"),
+  APP_STORE_BUNDLE_ID: textSchema,
+  APP_STORE_ISSUER_ID: textSchema,
+  APP_STORE_KEY_ID: textSchema,
+  APP_STORE_KEY_FILE: textSchema
     .custom(readAppStoreKey)
     .message("{#label} must be the path of a readable .p8 file with an EC private key"),
-  PLAY_STORE_PACKAGE_NAME: text,
-  PLAY_STORE_KEY_FILE: text
+  PLAY_STORE_PACKAGE_NAME: textSchema,
+  PLAY_STORE_KEY_FILE: textSchema
     .custom(readServiceAccount)
     .message("{#label} must be the path of a readable service account JSON key"),
 })

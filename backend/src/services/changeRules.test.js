@@ -143,9 +143,13 @@ describe("a member", () => {
     expect(await findServerRecord(owner, record.id)).toMatchObject({ changeId: record.changeId });
   });
 
-  test("cannot change settings, and receives the server's version", async () => {
+  test("receives the server's version of the settings that it tried to change", async () => {
     const rejections = await pushChanges(member, editRecord(owner.settings, { bagSize: 20 }));
     expect(rejections).toMatchObject([{ code: "ownerOnly", record: owner.settings }]);
+  });
+
+  test("cannot change settings", async () => {
+    await pushChanges(member, editRecord(owner.settings, { bagSize: 20 }));
     expect(await findServerRecord(owner, "settings")).toEqual(owner.settings);
   });
 

@@ -84,9 +84,14 @@ test("a repeated join reports the existing membership", async () => {
   expect(formatOutcome(await joinHousehold(user, invite.code))).toBe("409 alreadyInHousehold");
 });
 
-test("joining a household without Pro returns 402 and leaves the invite unused", async () => {
+test("joining a household without Pro returns proRequired", async () => {
+  const { invite } = await createOwnerWithoutPro(backend);
+  expect(formatOutcome(await joinAsNewUser(invite.code))).toBe("402 proRequired");
+});
+
+test("joining a household without Pro leaves the invite unused", async () => {
   const owner = await createOwnerWithoutPro(backend);
-  expect(formatOutcome(await joinAsNewUser(owner.invite.code))).toBe("402 proRequired");
+  await joinAsNewUser(owner.invite.code);
   await activatePro(owner).expect(200);
   expect(formatOutcome(await joinAsNewUser(owner.invite.code))).toBe("200");
 });

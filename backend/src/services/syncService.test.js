@@ -66,12 +66,16 @@ describe("pull", () => {
     expect(listIds((await pushChanges([ownReading])).changes)).toEqual([otherReading.id]);
   });
 
-  test("a current cursor returns no change, with one database query", async () => {
+  test("a current cursor returns no change", async () => {
+    const body = await syncRecords(owner, { since: initialCursor });
+    expect(body).toMatchObject({ cursor: initialCursor, changes: [], hasMore: false });
+  });
+
+  test("a current cursor needs one database query", async () => {
     const onQuery = vi.fn();
     backend.database.on("query", onQuery);
     onTestFinished(() => backend.database.removeListener("query", onQuery));
-    const body = await syncRecords(owner, { since: initialCursor });
-    expect(body).toMatchObject({ cursor: initialCursor, changes: [], hasMore: false });
+    await syncRecords(owner, { since: initialCursor });
     expect(onQuery).toHaveBeenCalledOnce();
   });
 });
@@ -172,10 +176,15 @@ describe("household isolation", () => {
     expect(formatOutcome(response)).toBe("403 notMember");
   });
 
-  test("a record of another household returns 403 and stores nothing", async () => {
+  test("a record of another household returns 403", async () => {
     const { householdId } = await createOwner(backend);
-    const changes = [buildReading(0, 50), buildReading(0, 60, { householdId })];
+    const changes = [buildReading(0, 60, { householdId })];
     expect(formatOutcome(await postSync(owner, { changes }))).toBe("403 notMember");
+  });
+
+  test("a batch with a record of another household stores nothing", async () => {
+    const { householdId } = await createOwner(backend);
+    await postSync(owner, { changes: [buildReading(0, 50), buildReading(0, 60, { householdId })] });
     expect(await pullNewIds()).toEqual([]);
   });
 });

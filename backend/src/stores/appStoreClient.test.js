@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from "node:crypto";
 import express from "express";
 import { jwtVerify, UnsecuredJWT } from "jose";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { serveApp } from "../../test/servers.js";
 import { createReceiptVerifier } from "./receiptVerifier.js";
 
@@ -64,21 +64,35 @@ test("returns an active subscription", async () => {
   });
 });
 
-test("authenticates with an ES256 token that expires within an hour", async () => {
-  let token;
-  function recordToken(request, response, next) {
-    token = request.get("Authorization").replace("Bearer ", "");
-    next();
+describe("the API token", () => {
+  async function captureApiToken() {
+    let token;
+    function recordToken(request, response, next) {
+      token = request.get("Authorization").replace("Bearer ", "");
+      next();
+    }
+    await verifyReceipt({ production: [recordToken, sendNotFound] });
+    return jwtVerify(token, publicKey);
   }
-  await verifyReceipt({ production: [recordToken, sendNotFound] });
-  const { protectedHeader, payload } = await jwtVerify(token, publicKey);
-  expect(protectedHeader).toEqual({ alg: "ES256", kid: "key", typ: "JWT" });
-  expect(payload).toMatchObject({
-    iss: "issuer",
-    aud: "appstoreconnect-v1",
-    bid: "com.example.app",
+
+  test("is signed with the ES256 key that its header names", async () => {
+    const { protectedHeader } = await captureApiToken();
+    expect(protectedHeader).toEqual({ alg: "ES256", kid: "key", typ: "JWT" });
   });
-  expect(payload.exp - payload.iat).toBeLessThanOrEqual(3600);
+
+  test("has the claims that the App Store requires", async () => {
+    const { payload } = await captureApiToken();
+    expect(payload).toMatchObject({
+      iss: "issuer",
+      aud: "appstoreconnect-v1",
+      bid: "com.example.app",
+    });
+  });
+
+  test("expires within an hour", async () => {
+    const { payload } = await captureApiToken();
+    expect(payload.exp - payload.iat).toBeLessThanOrEqual(3600);
+  });
 });
 
 test("reads only the id from the device's receipt", async () => {
