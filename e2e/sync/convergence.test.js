@@ -1,6 +1,6 @@
 import { excludeDeleted } from "@hopperwise/core";
 import { afterAll, beforeAll, test } from "vitest";
-import { startTestBackend } from "../../dev/backend/startTestBackend.js";
+import { startTestBackend } from "@hopperwise/dev/backend/startTestBackend.js";
 import { runSchedule } from "./test/runSchedule.js";
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 50);

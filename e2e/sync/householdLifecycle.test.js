@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { SYNC_BATCH_SIZE } from "@hopperwise/core";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { buildRefill, buildSettings } from "../../core/test/builders.js";
-import { startTestBackend } from "../../dev/backend/startTestBackend.js";
+import { buildRefill, buildSettings } from "@hopperwise/core/test/builders.js";
+import { startTestBackend } from "@hopperwise/dev/backend/startTestBackend.js";
 import {
   createSimulatedDevice,
   joinOwnerHousehold,

@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { inspect } from "node:util";
 import { expect, onTestFinished, test } from "vitest";
-import { createFakeTokenStore } from "../../dev/fakes/fakeTokenStore.js";
-import { createHttpClient } from "../../mobile/src/api/httpClient.js";
+import { createFakeTokenStore } from "@hopperwise/dev/fakes/fakeTokenStore.js";
+import { createHttpClient } from "@hopperwise/mobile/src/api/httpClient.js";
 
 const SESSION_TOKEN = "session-token";
 
@@ -49,10 +49,10 @@ test("an error response rejects with its status, code and Retry-After", async ()
   });
 });
 
-test("a proxy's HTML error page rejects with serviceUnavailable", async () => {
-  const result = sendRequest(respondWith(403, "<html>Forbidden</html>"));
+test.each([200, 403])("an HTML page with status %i is serviceUnavailable", async (status) => {
+  const result = sendRequest(respondWith(status, "<html>Sign in to this network</html>"));
 
-  await expect(result).rejects.toMatchObject({ status: 403, code: "serviceUnavailable" });
+  await expect(result).rejects.toMatchObject({ status, code: "serviceUnavailable" });
 });
 
 test("a dropped connection rejects with unreachable", async () => {

@@ -1,9 +1,9 @@
 import { getDayInstant } from "@hopperwise/core/test/builders.js";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { POLL_INTERVAL_MS } from "../src/sync/syncEngine.js";
 import { readStoredDataset, renderApp, runAndSettle } from "./renderApp.jsx";
 import { answerDialog, pressButton, typeText } from "./userActions.js";
 
-const POLL_INTERVAL_MS = 15_000;
 const SYNC_CHIP_NAME = /^(Local|Synced|Pending \d+)$/;
 
 export function buildReadingDraft(dayIndex, level) {

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from "@hopperwise/core";
 import * as fc from "fast-check";
-import { buildSettings } from "../../../core/test/builders.js";
+import { buildSettings } from "@hopperwise/core/test/builders.js";
 import { createHouseholdBackup } from "./householdBackup.js";
 import { createSimulatedDevice, joinOwnerHousehold } from "./simulatedDevice.js";
 import { buildRefillDraft, WEIGHTED_STEPS } from "./simulationSteps.js";

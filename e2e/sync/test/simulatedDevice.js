@@ -1,15 +1,15 @@
 import { listRecords } from "@hopperwise/core";
-import { createFakeAppState } from "../../../dev/fakes/fakeAppState.js";
-import { createFakeBilling } from "../../../dev/fakes/fakeBilling.js";
-import { createFakeClock } from "../../../dev/fakes/fakeClock.js";
-import { createFakeKeyValueStorage } from "../../../dev/fakes/fakeKeyValueStorage.js";
-import { createFakeNetwork } from "../../../dev/fakes/fakeNetwork.js";
-import { createFakeTokenStore } from "../../../dev/fakes/fakeTokenStore.js";
-import { ApiError } from "../../../mobile/src/api/ApiError.js";
-import { createApi } from "../../../mobile/src/api/createApi.js";
-import { createRecordStore } from "../../../mobile/src/storage/recordStore.js";
-import { createHouseholdActions } from "../../../mobile/src/sync/householdActions.js";
-import { createSyncEngine } from "../../../mobile/src/sync/syncEngine.js";
+import { createFakeAppState } from "@hopperwise/dev/fakes/fakeAppState.js";
+import { createFakeBilling } from "@hopperwise/dev/fakes/fakeBilling.js";
+import { createFakeClock } from "@hopperwise/dev/fakes/fakeClock.js";
+import { createFakeKeyValueStorage } from "@hopperwise/dev/fakes/fakeKeyValueStorage.js";
+import { createFakeNetwork } from "@hopperwise/dev/fakes/fakeNetwork.js";
+import { createFakeTokenStore } from "@hopperwise/dev/fakes/fakeTokenStore.js";
+import { ApiError } from "@hopperwise/mobile/src/api/ApiError.js";
+import { createApi } from "@hopperwise/mobile/src/api/createApi.js";
+import { createRecordStore } from "@hopperwise/mobile/src/storage/recordStore.js";
+import { createHouseholdActions } from "@hopperwise/mobile/src/sync/householdActions.js";
+import { createSyncEngine } from "@hopperwise/mobile/src/sync/syncEngine.js";
 
 export function throwUnreachable() {
   throw new ApiError({ status: 0, code: "unreachable" });

@@ -1,5 +1,5 @@
 import { excludeDeleted, isOwnerOnlyChange, SYNC_BATCH_SIZE } from "@hopperwise/core";
-import { canEditSharedData } from "../../../mobile/src/sync/syncState.js";
+import { canEditSharedData } from "@hopperwise/mobile/src/sync/syncState.js";
 import { createHouseholdBackup } from "./householdBackup.js";
 import { throwUnreachable } from "./simulatedDevice.js";
 

@@ -16,6 +16,13 @@ function convertToApiError({ response, message }) {
   });
 }
 
+function getResponseBody({ status, data }) {
+  if (status === 204) return undefined;
+  // A proxy's page with status 200 would otherwise read as an account without a household.
+  if (typeof data !== "object") throw new ApiError({ status, code: "serviceUnavailable" });
+  return data;
+}
+
 /** An axios instance whose requests resolve to the response body and reject with ApiError. */
 export function createHttpClient({ baseUrl, tokenStore }) {
   const httpClient = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -25,9 +32,8 @@ export function createHttpClient({ baseUrl, tokenStore }) {
     if (token) config.headers.Authorization = `Bearer ${token}`;
     return config;
   });
-  httpClient.interceptors.response.use(
-    (response) => (response.status === 204 ? undefined : response.data),
-    (error) => Promise.reject(isAxiosError(error) ? convertToApiError(error) : error),
+  httpClient.interceptors.response.use(getResponseBody, (error) =>
+    Promise.reject(isAxiosError(error) ? convertToApiError(error) : error),
   );
 
   return httpClient;

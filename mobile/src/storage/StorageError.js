@@ -1,4 +1,7 @@
-/** `code` is "damagedData", "newerFormat", "notLoaded", "invalidRecord" or "recordLimit". */
+/**
+ * `code` is "damagedData", "newerFormat", "notLoaded", "invalidRecord", "recordLimit" or
+ * "staleData".
+ */
 export class StorageError extends Error {
   constructor(code, message) {
     super(message);

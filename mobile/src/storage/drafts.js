@@ -61,3 +61,12 @@ export async function buildRecordsFromDrafts(drafts, { entriesById, onProgress, 
 export function buildUndoDrafts(records, entriesById) {
   return records.map(({ type, id }) => entriesById.get(id)?.record ?? { type, id, deleted: true });
 }
+
+/** Throws unless each of `records` is still the stored version. */
+export function assertRecordsUnchanged(records, entriesById) {
+  for (const { id, changeId } of records) {
+    if (entriesById.get(id)?.record.changeId !== changeId) {
+      throw new StorageError("staleData", `Record ${id} no longer has changeId ${changeId}`);
+    }
+  }
+}

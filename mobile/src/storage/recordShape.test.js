@@ -7,7 +7,7 @@ import {
   buildSettings,
   buildStorageCount,
   buildSupplier,
-} from "../../../core/test/builders.js";
+} from "@hopperwise/core/test/builders.js";
 import { RECORD_TYPES } from "@hopperwise/core";
 import { hasReadableShape } from "./recordShape.js";
 

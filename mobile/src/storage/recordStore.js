@@ -1,5 +1,10 @@
 import { createStore } from "zustand/vanilla";
-import { assertRecordCount, buildRecordsFromDrafts, buildUndoDrafts } from "./drafts.js";
+import {
+  assertRecordCount,
+  assertRecordsUnchanged,
+  buildRecordsFromDrafts,
+  buildUndoDrafts,
+} from "./drafts.js";
 import { createPersistence } from "./persistence.js";
 import { createRecordIndex } from "./recordIndex.js";
 import { StorageError } from "./StorageError.js";
@@ -15,6 +20,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
   const persistence = createPersistence(keyValueStorage);
   const enqueueTask = createTaskQueue();
   let recordIndex = createRecordIndex([]);
+  let replacementCount = 0;
 
   const store = createStore(() => ({
     status: "loading",
@@ -67,21 +73,37 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
     store.setState({ ...recordIndex.getDerivedState(), ...changedValues });
   }
 
+  async function commitDrafts(drafts, onProgress) {
+    const { entriesById } = recordIndex;
+    const records = await buildRecordsFromDrafts(drafts, {
+      entriesById,
+      householdLink: store.getState().householdLink,
+      now: clock.getNow(),
+      idGenerator,
+      onProgress: (fraction) => onProgress?.(fraction / 2),
+    });
+    const undoDrafts = buildUndoDrafts(records, entriesById);
+    const entries = records.map((record) => ({ record, pending: true }));
+    await commitChanges({ entries }, (fraction) => onProgress?.((1 + fraction) / 2));
+    return { records, undo: () => undoSave(records, undoDrafts) };
+  }
+
   /** Saves all `drafts` or none. `onProgress` receives a fraction from 0 to 1. */
   function saveRecords(drafts, { onProgress } = {}) {
-    return enqueueTask(async () => {
-      const { entriesById } = recordIndex;
-      const records = await buildRecordsFromDrafts(drafts, {
-        entriesById,
-        householdLink: store.getState().householdLink,
-        now: clock.getNow(),
-        idGenerator,
-        onProgress: (fraction) => onProgress?.(fraction / 2),
-      });
-      const undoDrafts = buildUndoDrafts(records, entriesById);
-      const entries = records.map((record) => ({ record, pending: true }));
-      await commitChanges({ entries }, (fraction) => onProgress?.((1 + fraction) / 2));
-      return { records, undo: () => saveRecords(undoDrafts) };
+    const expectedReplacementCount = replacementCount;
+    return enqueueTask(() => {
+      if (replacementCount !== expectedReplacementCount) {
+        throw new StorageError("staleData", "replaceRecords ran while the drafts were queued");
+      }
+      return commitDrafts(drafts, onProgress);
+    });
+  }
+
+  // The check keeps an undo from overwriting a later edit, or from writing into replaced data.
+  function undoSave(savedRecords, undoDrafts) {
+    return enqueueTask(() => {
+      assertRecordsUnchanged(savedRecords, recordIndex.entriesById);
+      return commitDrafts(undoDrafts);
     });
   }
 
@@ -99,6 +121,7 @@ export function createRecordStore({ keyValueStorage, clock, idGenerator }) {
         purchaseIntent: store.getState().purchaseIntent,
       };
       await persistence.replaceData(data);
+      replacementCount += 1;
       publishData(data);
     });
   }

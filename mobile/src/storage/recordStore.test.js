@@ -1,5 +1,5 @@
 import { excludeDeleted, MAX_RECORD_COUNT, MS_PER_DAY } from "@hopperwise/core";
-import { buildReading, buildRefill, buildSettings } from "../../../core/test/builders.js";
+import { buildReading, buildRefill, buildSettings } from "@hopperwise/core/test/builders.js";
 import {
   buildRefillDraft,
   buildRefillDrafts,
@@ -141,9 +141,26 @@ describe("undo", () => {
 
     expect(store.getState().dataset.refills).toMatchObject([{ amount: 15, deleted: false }]);
   });
+
+  test("is refused after a later edit", async () => {
+    const store = await openStoreWithRecords([REFILL]);
+    const { undo } = await store.getState().saveRecords([buildEdit({ amount: 30 })]);
+    await store.getState().saveRecords([buildEdit({ amount: 45 })]);
+
+    await expect(undo()).rejects.toMatchObject({ code: "staleData" });
+  });
 });
 
 describe("replaceRecords", () => {
+  test("refuses a save that was queued during the replacement", async () => {
+    const store = await openStoreWithRecords();
+    store.getState().replaceRecords([buildSettings()]);
+
+    const save = store.getState().saveRecords([REFILL]);
+
+    await expect(save).rejects.toMatchObject({ code: "staleData" });
+  });
+
   test("replaces every record", async () => {
     const store = await openStoreWithRecords([REFILL]);
 

@@ -1,4 +1,4 @@
-import { buildRefill, buildSettings } from "../../../core/test/builders.js";
+import { buildRefill, buildSettings } from "@hopperwise/core/test/builders.js";
 import {
   buildRefillDraft,
   buildRefillDrafts,

@@ -1,5 +1,5 @@
 import { listRecords } from "@hopperwise/core";
-import { buildSettings } from "../../../core/test/builders.js";
+import { buildSettings } from "@hopperwise/core/test/builders.js";
 import VERSION_1_VALUES from "../../test/fixtures/deviceStorageV1.json";
 import { buildRefillDraft, createUnloadedStore, openStore, reopenStore } from "./test/openStore.js";
 

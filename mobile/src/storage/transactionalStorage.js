@@ -31,7 +31,9 @@ export function createTransactionalStorage(keyValueStorage) {
   }
 
   async function readRawPairs() {
-    return readPairs(await keyValueStorage.getAllKeys());
+    const pairs = await readPairs(await keyValueStorage.getAllKeys());
+    // iOS removes a large value's file before its key, so a crash can leave a key without a value.
+    return pairs.filter(([, value]) => value !== null);
   }
 
   /** Returns a Map of the committed values. It writes nothing, so it works on a full disk. */
@@ -49,8 +51,9 @@ export function createTransactionalStorage(keyValueStorage) {
   }
 
   async function commitTransaction() {
-    if (journalKeys.includes(FIRST_JOURNAL_KEY))
+    if (journalKeys.includes(FIRST_JOURNAL_KEY)) {
       await keyValueStorage.removeItem(FIRST_JOURNAL_KEY);
+    }
     journalKeys = journalKeys.filter((key) => key !== FIRST_JOURNAL_KEY);
     rollbackPairs = [];
   }

@@ -1,3 +1,4 @@
+import { fetchAccount } from "./account.js";
 import { HouseholdError } from "./HouseholdError.js";
 import { applyAccount, runIfLinkUnchanged } from "./householdLink.js";
 
@@ -22,20 +23,10 @@ export function createAccountActions({ recordStore, syncEngine, services }) {
     );
   }
 
-  async function fetchAccount() {
-    if (!(await tokenStore.getToken())) return null;
-    try {
-      return await api.getAccount();
-    } catch (error) {
-      if (error.code === "unauthorized") return null;
-      throw error;
-    }
-  }
-
   /** Resolves to `{ user, household }`, or null when signed out, and updates the link from it. */
   async function refreshAccount() {
     const requestLink = recordStore.getState().householdLink;
-    const account = await fetchAccount();
+    const account = await fetchAccount(services);
     if (!requestLink) return account;
     await runIfLinkUnchanged(recordStore, requestLink, ({ householdLink }) => {
       const link = account ? applyAccount(householdLink, account) : markSignedOut(householdLink);

@@ -123,4 +123,13 @@ describe("refreshAccount", () => {
 
     expect(member.getLink().status).toBe("signedOut");
   });
+
+  test("deletes a revoked token", async () => {
+    const { server, member } = await createSharedHousehold();
+    server.revokeSessions();
+
+    await member.actions.refreshAccount();
+
+    expect(await member.tokenStore.getToken()).toBeNull();
+  });
 });

@@ -1,4 +1,4 @@
-import { SETTINGS_ID, SYNC_BATCH_SIZE } from "@hopperwise/core";
+import { SETTINGS_ID } from "@hopperwise/core";
 import { hasReadableShape } from "../storage/recordShape.js";
 import { applyMembers, findAuthorName, runIfLinkUnchanged } from "./householdLink.js";
 import { markAllPending, mergeSyncResponse } from "./mergeSyncResponse.js";
@@ -15,7 +15,9 @@ const LINK_STATUS_BY_ERROR_CODE = {
 // Failing the request keeps the cursor before the record, so an updated app still receives it.
 async function requestPage(api, body) {
   const response = await api.syncRecords(body);
-  const unreadableRecord = response.changes.find((record) => !hasReadableShape(record));
+  const serverVersions = response.rejectedChanges.map(({ record }) => record).filter(Boolean);
+  const pulledRecords = [...response.changes, ...serverVersions];
+  const unreadableRecord = pulledRecords.find((record) => !hasReadableShape(record));
   if (unreadableRecord) throw new Error(`Pulled record ${unreadableRecord.id} is not readable`);
   return response;
 }
@@ -42,9 +44,9 @@ function computePageChanges({ entriesById, householdLink }, { sentRecords, respo
 }
 
 /** Pushes one batch and pulls one page. Resolves to true when the server has more to send. */
-async function exchangePage({ recordStore, api }, requestLink) {
+async function exchangePage({ recordStore, api, batchSize }, requestLink) {
   const { householdId, syncCursor } = requestLink;
-  const sentRecords = recordStore.getState().listPendingRecords().slice(0, SYNC_BATCH_SIZE);
+  const sentRecords = recordStore.getState().listPendingRecords().slice(0, batchSize);
   // The server refuses records that name a household other than the account's current one.
   const changes = sentRecords.map((record) => ({ ...record, householdId }));
   const response = await requestPage(api, { since: syncCursor, changes });
@@ -60,12 +62,12 @@ async function exchangePage({ recordStore, api }, requestLink) {
  * Pushes and pulls until the device and the server agree, and then resolves to true. Resolves to
  * false when there is no usable link, and rejects on a failure that a retry can fix.
  */
-export async function exchangeRecords({ recordStore, api }) {
+export async function exchangeRecords({ recordStore, api, batchSize }) {
   const getLink = () => recordStore.getState().householdLink;
   while (SYNCABLE_STATUSES.includes(getLink()?.status)) {
     const requestLink = getLink();
     try {
-      const hasMore = await exchangePage({ recordStore, api }, requestLink);
+      const hasMore = await exchangePage({ recordStore, api, batchSize }, requestLink);
       const isLinkUnchanged = getLink()?.linkId === requestLink.linkId;
       if (isLinkUnchanged && !hasMore && recordStore.getState().pendingCount === 0) return true;
     } catch (error) {

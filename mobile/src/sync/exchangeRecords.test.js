@@ -1,5 +1,5 @@
 import { MS_PER_DAY, SYNC_BATCH_SIZE } from "@hopperwise/core";
-import { buildRefill } from "../../../core/test/builders.js";
+import { buildRefill } from "@hopperwise/core/test/builders.js";
 import { buildRefillDrafts } from "../storage/test/openStore.js";
 import { findAuthorName } from "./householdLink.js";
 import {
@@ -190,7 +190,7 @@ test("a 401 that arrives after a new sign-in is dropped", async () => {
 
   await member.syncNow();
 
-  expect(member.getConnectionState()).toBe("active");
+  expect(member.getLink().status).toBe("active");
 });
 
 test("a record by an unknown author refreshes the stored members", async () => {

@@ -1,4 +1,5 @@
 import { LOCAL_AUTHOR_ID } from "@hopperwise/core";
+import { getAccountRole } from "./account.js";
 
 /** Former members are kept so that their entries still have an author. */
 export function applyMembers(householdLink, members) {
@@ -15,7 +16,7 @@ export function applyAccount(householdLink, { user, household }) {
     ...applyMembers(householdLink, household.members),
     userId: user.id,
     email: user.email,
-    role: household.ownerUserId === user.id ? "owner" : "member",
+    role: getAccountRole({ user, household }),
     status: household.proActive ? "active" : "proLapsed",
   };
 }

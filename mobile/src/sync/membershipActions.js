@@ -1,6 +1,7 @@
 import { normalizeInviteCode } from "@hopperwise/core";
 import { downloadRecords } from "./exchangeRecords.js";
 import { buildHouseholdLink } from "./householdLink.js";
+import { savePurchaseIntent } from "./proActivation.js";
 
 const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
@@ -55,7 +56,7 @@ export function createMembershipActions({ recordStore, syncEngine, services }) {
   }
 
   async function endMembership(householdId, sendRequest) {
-    // The household gets this device's last changes, and the copy that stays here is complete.
+    // The household gets this device's last changes, and this device gets the household's.
     await syncEngine.syncNow();
     try {
       await sendRequest(householdId);
@@ -63,6 +64,8 @@ export function createMembershipActions({ recordStore, syncEngine, services }) {
       // A repeated request whose first response was lost finds the membership already ended.
       if (error.code !== "notMember") throw error;
     }
+    // Resuming an unfinished purchase would upload the data to a new household.
+    await savePurchaseIntent(recordStore, null);
     if (getLink()?.householdId === householdId) await unlinkHousehold();
   }
 

@@ -1,5 +1,5 @@
 import { SYNC_BATCH_SIZE } from "@hopperwise/core";
-import { buildRefill } from "../../../core/test/builders.js";
+import { buildRefill } from "@hopperwise/core/test/builders.js";
 import { buildRefillDrafts } from "../storage/test/openStore.js";
 import {
   createEmptyDevice,
@@ -148,6 +148,17 @@ test.each(["leaveHousehold", "signOut", "deleteAccount"])(
     expect(owner.listRefillAmounts()).toEqual([30]);
   },
 );
+
+test("deleteHousehold discards an unfinished purchase", async () => {
+  const { owner } = await createSharedHousehold();
+  owner.billing.setNextOutcome("pending");
+  await Promise.allSettled([owner.actions.purchasePro()]);
+  owner.billing.revokePurchase();
+
+  await owner.actions.deleteHousehold();
+
+  expect(owner.getState().purchaseIntent).toBeNull();
+});
 
 test("leaveHousehold keeps the link when the request fails", async () => {
   const { member } = await createSharedHousehold();

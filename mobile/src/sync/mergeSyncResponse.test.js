@@ -1,5 +1,5 @@
 import { excludeDeleted } from "@hopperwise/core";
-import { buildServiceReminder } from "../../../core/test/builders.js";
+import { buildServiceReminder } from "@hopperwise/core/test/builders.js";
 import { createSharedHousehold, syncInOrder } from "./test/devices.js";
 
 const REMINDER = buildServiceReminder("2027-09-01");

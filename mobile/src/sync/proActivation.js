@@ -1,4 +1,5 @@
-import { listRecords, MS_PER_DAY, SYNC_BATCH_SIZE } from "@hopperwise/core";
+import { listRecords, MS_PER_DAY, SMALL_BATCH_SIZE } from "@hopperwise/core";
+import { fetchAccount } from "./account.js";
 import { applyAccount, buildHouseholdLink } from "./householdLink.js";
 import { markAllPending } from "./mergeSyncResponse.js";
 
@@ -20,7 +21,8 @@ async function findOrCreateHousehold({ recordStore, services: { api } }, existin
   if (existingHousehold && !hasNeverHadPro(existingHousehold)) return existingHousehold;
   if (existingHousehold) await api.deleteHousehold(existingHousehold.id);
   const { dataset, purchaseIntent } = recordStore.getState();
-  const changes = listRecords(dataset).slice(0, SYNC_BATCH_SIZE);
+  // Sync uploads the rest, so a slow connection cannot keep a paid purchase from activating.
+  const changes = listRecords(dataset).slice(0, SMALL_BATCH_SIZE);
   const { household } = await api.createHousehold({ changes });
   await savePurchaseIntent(recordStore, { ...purchaseIntent, householdId: household.id });
   return household;
@@ -74,8 +76,8 @@ export async function resumePurchase(context) {
 
   const { purchase } = await services.billing.getStatus();
   if (purchase) {
-    const { user } = await services.api.getAccount();
-    if (user.id === purchaseIntent.userId) await activateHousehold(context, purchase);
+    const account = await fetchAccount(services);
+    if (account?.user.id === purchaseIntent.userId) await activateHousehold(context, purchase);
     return;
   }
   const intentAgeMs = services.clock.getNow() - new Date(purchaseIntent.startedAt);

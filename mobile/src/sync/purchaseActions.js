@@ -1,8 +1,9 @@
+import { getAccountRole } from "./account.js";
 import { HouseholdError } from "./HouseholdError.js";
 import { activateHousehold, savePurchaseIntent } from "./proActivation.js";
 
 function assertCanUsePro({ user, household }, dataset) {
-  if (household && household.ownerUserId !== user.id) {
+  if (getAccountRole({ user, household }) === "member") {
     throw new HouseholdError("ownerOnly", `User ${user.id} does not own household ${household.id}`);
   }
   if (!household && !dataset.settings) {

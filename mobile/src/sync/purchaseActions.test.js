@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from "@hopperwise/core";
-import { buildRefill } from "../../../core/test/builders.js";
+import { buildRefill } from "@hopperwise/core/test/builders.js";
+import { POLL_INTERVAL_MS } from "./syncEngine.js";
 import {
   createEmptyDevice,
   createSharedHousehold,
@@ -176,6 +177,17 @@ describe("an unfinished purchase", () => {
     await device.syncNow();
 
     expect(device.getLink()).toMatchObject({ role: "owner", status: "active" });
+  });
+
+  test("is polled while its payment is pending", async () => {
+    const { device, userId } = await createPendingPurchase();
+    device.syncEngine.start();
+    await device.syncNow();
+
+    device.billing.grantPurchase({ userId });
+    await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+    expect(device.getLink()).toMatchObject({ status: "active" });
   });
 
   test("is not completed for another account", async () => {

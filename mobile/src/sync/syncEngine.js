@@ -1,15 +1,17 @@
+import { SMALL_BATCH_SIZE, SYNC_BATCH_SIZE } from "@hopperwise/core";
 import { createStore } from "zustand/vanilla";
 import { createTaskQueue } from "../storage/taskQueue.js";
 import { computeRetryDelayMs } from "./backoff.js";
 import { exchangeRecords } from "./exchangeRecords.js";
+import { markRejectedPending } from "./mergeSyncResponse.js";
 import { resumePurchase } from "./proActivation.js";
-import { getConnectionState } from "./syncState.js";
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 /** Decides when to sync. It makes no request while the device has no household or purchase. */
 export function createSyncEngine({ recordStore, services }) {
   const { api, appState, clock, network } = services;
+  const store = createStore(() => ({ hasLastSyncFailed: false, lastSyncedAt: null }));
   const enqueueSync = createTaskQueue();
   const enqueuePurchaseTask = createTaskQueue();
   let queuedSync = null;
@@ -21,18 +23,9 @@ export function createSyncEngine({ recordStore, services }) {
 
   const isStarted = () => unsubscribeFunctions.length > 0;
   const isLinkActive = () => recordStore.getState().householdLink?.status === "active";
-
-  function readConnectionState() {
-    const { householdLink } = recordStore.getState();
-    return getConnectionState({ householdLink, hasLastSyncFailed: failureCount > 0 });
-  }
-
-  const store = createStore(() => ({ connectionState: readConnectionState(), lastSyncedAt: null }));
-
-  function publishConnectionState() {
-    const connectionState = readConnectionState();
-    if (connectionState !== store.getState().connectionState) store.setState({ connectionState });
-  }
+  const hasPurchaseIntent = () => recordStore.getState().purchaseIntent !== null;
+  // A pending payment can settle while the app is open.
+  const shouldPoll = () => appState.isActive() && (isLinkActive() || hasPurchaseIntent());
 
   function scheduleSync(delayMs) {
     if (isStarted()) timer = setTimeout(syncNow, delayMs);
@@ -52,20 +45,22 @@ export function createSyncEngine({ recordStore, services }) {
     queuedSync = null;
     isRateLimited = false;
     clearTimeout(timer);
+    // On a slow connection, a full batch would time out on every retry.
+    const batchSize = failureCount > 0 ? SMALL_BATCH_SIZE : SYNC_BATCH_SIZE;
     try {
-      const isSynced = await exchangeRecords({ recordStore, api });
+      const isSynced = await exchangeRecords({ recordStore, api, batchSize });
       if (isSynced) store.setState({ lastSyncedAt: clock.getNow() });
       if (purchaseTaskCount === 0) {
         await runPurchaseTask(() => resumePurchase({ recordStore, services }));
       }
       failureCount = 0;
-      if (isLinkActive() && appState.isActive()) scheduleSync(POLL_INTERVAL_MS);
+      if (shouldPoll()) scheduleSync(POLL_INTERVAL_MS);
     } catch (error) {
       failureCount += 1;
       isRateLimited = error.status === 429;
       scheduleSync(Math.max(computeRetryDelayMs(failureCount), error.retryAfterMs ?? 0));
     }
-    publishConnectionState();
+    store.setState({ hasLastSyncFailed: failureCount > 0 });
   }
 
   /**
@@ -75,6 +70,15 @@ export function createSyncEngine({ recordStore, services }) {
   function syncNow() {
     queuedSync ??= enqueueSync(runSync);
     return queuedSync;
+  }
+
+  /** The sync that the user asks for. It also sends the rejected records again. */
+  async function retrySync() {
+    const { rejectedCount, runTransaction } = recordStore.getState();
+    if (rejectedCount > 0) {
+      await runTransaction(({ entriesById }) => ({ entries: markRejectedPending(entriesById) }));
+    }
+    await syncNow();
   }
 
   function requestSync() {
@@ -104,6 +108,5 @@ export function createSyncEngine({ recordStore, services }) {
     clearTimeout(timer);
   }
 
-  recordStore.subscribe(publishConnectionState);
-  return { store, start, stop, syncNow, runPurchaseTask };
+  return { store, start, stop, syncNow, retrySync, runPurchaseTask };
 }

@@ -1,14 +1,16 @@
+import { SMALL_BATCH_SIZE } from "@hopperwise/core";
 import { ApiError } from "../api/ApiError.js";
 import { createRecordStore } from "../storage/recordStore.js";
-import { createSyncEngine } from "./syncEngine.js";
+import { buildRefillDrafts } from "../storage/test/openStore.js";
+import { createSyncEngine, POLL_INTERVAL_MS } from "./syncEngine.js";
 import {
   createSharedHousehold,
   createSoloDevice,
+  rejectNextPush,
   removeMember,
   restartDevice,
 } from "./test/devices.js";
 
-const POLL_INTERVAL_MS = 15_000;
 const ONE_HOUR_MS = 3_600_000;
 
 const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
@@ -99,7 +101,7 @@ describe("a started engine", () => {
     server.renewPro();
     await bringToForeground(member);
 
-    expect(member.getConnectionState()).toBe("active");
+    expect(member.getLink().status).toBe("active");
   });
 
   test("makes no request after stop", async () => {
@@ -125,13 +127,13 @@ test("lastSyncedAt is the time of the last successful sync", async () => {
 });
 
 describe.each(["unreachable", "internalError", "serviceUnavailable"])("error %s", (code) => {
-  test("sets connectionState to offline", async () => {
+  test("sets hasLastSyncFailed", async () => {
     const { member } = await createRunningHousehold();
 
     member.api.failAll(code);
     await member.syncNow();
 
-    expect(member.getConnectionState()).toBe("offline");
+    expect(member.syncEngine.store.getState().hasLastSyncFailed).toBe(true);
   });
 
   test("is retried with growing delays", async () => {
@@ -144,6 +146,30 @@ describe.each(["unreachable", "internalError", "serviceUnavailable"])("error %s"
 
     expect(member.api.calls).toHaveLength(1 + 5);
   });
+});
+
+test("the sync after a failure pushes small batches", async () => {
+  const { member } = await createSharedHousehold();
+  await member.getState().saveRecords(buildRefillDrafts(SMALL_BATCH_SIZE + 1));
+  member.api.failNext("syncRecords", "unreachable");
+  await member.syncNow();
+  member.api.calls.length = 0;
+
+  await member.syncNow();
+
+  expect(member.api.calls).toHaveLength(2);
+});
+
+test("retrySync pushes a rejected record again", async () => {
+  const { owner, member } = await createSharedHousehold();
+  await member.logRefill(15);
+  rejectNextPush(member, "recordLimit");
+  await member.syncNow();
+
+  await member.syncEngine.retrySync();
+  await owner.syncNow();
+
+  expect(owner.listRefillAmounts()).toEqual([15]);
 });
 
 test("a 403 without an API error code does not end sync", async () => {
@@ -175,7 +201,7 @@ describe.each([
   [401, "signedOut", ({ server }) => server.revokeSessions()],
   [402, "proLapsed", ({ server }) => server.expirePro()],
   [403, "removed", removeMember],
-])("status %i", (status, expectedState, causeRefusal) => {
+])("status %i", (status, expectedLinkStatus, causeRefusal) => {
   async function createRefusedMember() {
     const household = await createRunningHousehold();
     await causeRefusal(household);
@@ -184,16 +210,16 @@ describe.each([
     return household.member;
   }
 
-  test(`sets connectionState to ${expectedState}`, async () => {
+  test(`sets the link status to ${expectedLinkStatus}`, async () => {
     const member = await createRefusedMember();
 
-    expect(member.getConnectionState()).toBe(expectedState);
+    expect(member.getLink().status).toBe(expectedLinkStatus);
   });
 
-  test("keeps its connectionState after a restart", async () => {
+  test("keeps the link status after a restart", async () => {
     const member = await restartDevice(await createRefusedMember());
 
-    expect(member.getConnectionState()).toBe(expectedState);
+    expect(member.getLink().status).toBe(expectedLinkStatus);
   });
 
   test("keeps the pending change", async () => {

@@ -1,19 +1,17 @@
-/** Returns "local", "active", "offline", "signedOut", "proLapsed" or "removed". */
-export function getConnectionState({ householdLink, hasLastSyncFailed }) {
-  if (!householdLink) return "local";
-  return householdLink.status === "active" && hasLastSyncFailed ? "offline" : householdLink.status;
+// Record store selectors.
+
+/** Number of changes that the server does not have. */
+export function getUnsyncedCount({ pendingCount, rejectedCount }) {
+  return pendingCount + rejectedCount;
 }
 
-/** Returns "local", "pending" or "synced". It can be used as a record store selector. */
-export function getSyncChipState({ householdLink, pendingCount }) {
-  if (householdLink?.status !== "active") return "local";
-  return pendingCount > 0 ? "pending" : "synced";
+/** Returns "local", "pending" or "synced". */
+export function getSyncChipState(state) {
+  if (state.householdLink?.status !== "active") return "local";
+  return getUnsyncedCount(state) > 0 ? "pending" : "synced";
 }
 
-/**
- * Whether this device may change settings, service reminders and existing suppliers. It can be used
- * as a record store selector.
- */
+/** Whether this device may change settings, service reminders and existing suppliers. */
 export function canEditSharedData({ householdLink }) {
   return householdLink?.status !== "active" || householdLink.role === "owner";
 }

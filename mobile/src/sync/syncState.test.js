@@ -8,7 +8,13 @@ test.each([
   [{ status: "signedOut" }, 3, "local"],
   [{ status: "removed" }, 0, "local"],
 ])("getSyncChipState for link %j and %i pending is %s", (householdLink, pendingCount, expected) => {
-  expect(getSyncChipState({ householdLink, pendingCount })).toBe(expected);
+  expect(getSyncChipState({ householdLink, pendingCount, rejectedCount: 0 })).toBe(expected);
+});
+
+test("getSyncChipState is pending while the server rejects a record", () => {
+  const state = { householdLink: { status: "active" }, pendingCount: 0, rejectedCount: 1 };
+
+  expect(getSyncChipState(state)).toBe("pending");
 });
 
 test.each([

@@ -3,6 +3,7 @@ import {
   createInvitedMember,
   createSharedHousehold,
   MEMBER_EMAIL,
+  rejectNextPush,
   removeMember,
 } from "../../src/sync/test/devices.js";
 import {
@@ -75,11 +76,7 @@ test("pressing the sync status retries at once", async () => {
 
 test("Household reports an entry that the server rejected", async () => {
   const { services } = await renderAppAs("member");
-  services.api.interceptNext("syncRecords", (_sendToServer, { since, changes }) => ({
-    cursor: since,
-    changes: [],
-    rejectedChanges: changes.map(({ id, changeId }) => ({ id, changeId, code: "recordLimit" })),
-  }));
+  rejectNextPush(services, "recordLimit");
   await logRefill();
   await pressSyncChip();
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../constants/theme/index.js";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { useRecordStore } from "../../hooks/store/useRecordStore.js";
-import { getSyncChipState } from "../../sync/syncState.js";
+import { getSyncChipState, getUnsyncedCount } from "../../sync/syncState.js";
 import { Badge } from "../common/Badge.jsx";
 import { Touchable } from "../common/Touchable.jsx";
 
@@ -17,7 +17,7 @@ export function SyncChip() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const chipState = useRecordStore(getSyncChipState);
-  const count = useRecordStore((state) => state.pendingCount);
+  const count = useRecordStore(getUnsyncedCount);
 
   return (
     <Touchable

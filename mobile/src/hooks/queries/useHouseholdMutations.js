@@ -29,7 +29,7 @@ export const useDeleteHouseholdMutation = () =>
 export const useUnlinkHouseholdMutation = () =>
   useInvalidatingMutation(useRuntime().householdActions.unlinkHousehold);
 
-export const useSyncMutation = () => useInvalidatingMutation(useRuntime().syncEngine.syncNow);
+export const useSyncMutation = () => useInvalidatingMutation(useRuntime().syncEngine.retrySync);
 
 /** Resolves to null when the purchase is cancelled or there is nothing to restore. */
 export function useAcquireProMutation() {

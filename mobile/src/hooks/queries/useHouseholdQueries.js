@@ -1,10 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRuntime, useServices } from "../../contexts/RuntimeContext.jsx";
+import { POLL_INTERVAL_MS } from "../../sync/syncEngine.js";
 
 export const ACCOUNT_QUERY_KEY = ["account"];
-
-// Sync carries only records, so a join or a used invite is found by polling.
-const POLL_INTERVAL_MS = 15_000;
 
 /** `data` is `{ user, household }`, or null when signed out. A fetch also updates the link. */
 export function useAccountQuery({ isPolling = false } = {}) {
@@ -16,7 +14,7 @@ export function useAccountQuery({ isPolling = false } = {}) {
   });
 }
 
-/** `data` is the newest usable invite, or null when there is none. */
+/** `data` is the newest usable invite, or null. It polls to detect that the invite was used. */
 export function useInviteQuery(householdId) {
   const { api } = useServices();
   return useQuery({

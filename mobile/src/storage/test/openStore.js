@@ -1,7 +1,7 @@
-import { buildSettings } from "../../../../core/test/builders.js";
-import { createFakeClock } from "../../../../dev/fakes/fakeClock.js";
-import { createFakeIdGenerator } from "../../../../dev/fakes/fakeIdGenerator.js";
-import { createFakeKeyValueStorage } from "../../../../dev/fakes/fakeKeyValueStorage.js";
+import { buildSettings } from "@hopperwise/core/test/builders.js";
+import { createFakeClock } from "@hopperwise/dev/fakes/fakeClock.js";
+import { createFakeIdGenerator } from "@hopperwise/dev/fakes/fakeIdGenerator.js";
+import { createFakeKeyValueStorage } from "@hopperwise/dev/fakes/fakeKeyValueStorage.js";
 import { createRecordStore } from "../recordStore.js";
 
 export const buildRefillDraft = (amount) => ({

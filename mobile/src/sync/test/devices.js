@@ -1,5 +1,5 @@
-import { buildSettings } from "../../../../core/test/builders.js";
-import { createFakeServices } from "../../../../dev/fakes/createFakeServices.js";
+import { buildSettings } from "@hopperwise/core/test/builders.js";
+import { createFakeServices } from "@hopperwise/dev/fakes/createFakeServices.js";
 import { createRecordStore } from "../../storage/recordStore.js";
 import { buildRefillDraft, listRefillAmounts } from "../../storage/test/openStore.js";
 import { createHouseholdActions } from "../householdActions.js";
@@ -29,7 +29,6 @@ async function openDevice(services) {
     saveRecord,
     syncNow: syncEngine.syncNow,
     getLink: () => getState().householdLink,
-    getConnectionState: () => syncEngine.store.getState().connectionState,
     listRefillAmounts: () => listRefillAmounts(recordStore),
     logRefill: (amount) => saveRecord(buildRefillDraft(amount)),
     editRefill: ({ id }, amount) => saveRecord({ type: "refill", id, amount }),
@@ -82,6 +81,15 @@ export async function syncInOrder(...devices) {
 /** Runs `runTask` after the server has handled the next sync, before the device sees the outcome. */
 export function runDuringNextSync(device, runTask) {
   device.api.interceptNext("syncRecords", (sendToServer) => sendToServer().finally(runTask));
+}
+
+/** Makes the server reject every change of the device's next sync with `code`. */
+export function rejectNextPush({ api }, code) {
+  api.interceptNext("syncRecords", (_sendToServer, { since, changes }) => ({
+    cursor: since,
+    changes: [],
+    rejectedChanges: changes.map(({ id, changeId }) => ({ id, changeId, code })),
+  }));
 }
 
 export function removeMember({ owner, member }) {

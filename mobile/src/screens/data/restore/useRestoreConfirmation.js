@@ -1,6 +1,7 @@
 import { listRecords } from "@hopperwise/core";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../../contexts/RuntimeContext.jsx";
+import { useReplaceDialog } from "../useReplaceDialog.js";
 import { useShareBackup } from "../useShareBackup.js";
 import { useShareFile } from "../useShareFile.js";
 
@@ -12,7 +13,8 @@ export function hasDataToReplace({ status, dataset, unreadableCount }) {
 /** Returns a function that resolves to true if a backup may replace the device's data. */
 export function useRestoreConfirmation() {
   const { t } = useLocalization();
-  const { recordStore, services } = useRuntime();
+  const { recordStore } = useRuntime();
+  const showReplaceDialog = useReplaceDialog();
   const shareBackup = useShareBackup();
   const shareRawData = useShareFile({
     baseName: "hopperwise-raw-data",
@@ -25,19 +27,12 @@ export function useRestoreConfirmation() {
     const state = recordStore.getState();
     if (!hasDataToReplace(state)) return true;
     const canBackUp = state.dataset.settings !== null;
-    const choice = await services.dialogs.showDialog({
+    return showReplaceDialog({
       title: t("restore.confirm.title"),
       message: t(canBackUp ? "restore.confirm.message" : "restore.confirm.unreadableMessage"),
-      buttons: [
-        { label: t("common.cancel"), value: "cancel", style: "cancel" },
-        { label: t(canBackUp ? "restore.confirm.backup" : "recovery.saveRawData"), value: "save" },
-        { label: t("restore.confirm.replace"), value: "replace", style: "destructive" },
-      ],
+      copyLabel: t(canBackUp ? "restore.confirm.backup" : "recovery.saveRawData"),
+      replaceLabel: t("restore.confirm.replace"),
+      shareCopy: canBackUp ? shareBackup : shareRawData,
     });
-    if (choice !== "save") return choice === "replace";
-    const isShared = await (canBackUp ? shareBackup() : shareRawData());
-    if (!isShared) return false;
-    // The share sheet does not report whether the file was saved, so the dialog opens again.
-    return confirmRestore();
   };
 }

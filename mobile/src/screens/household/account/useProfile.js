@@ -1,7 +1,7 @@
 import { useAccountQuery } from "../../../hooks/queries/useHouseholdQueries.js";
 import { useRecordStore } from "../../../hooks/store/useRecordStore.js";
+import { getAccountRole } from "../../../sync/account.js";
 import { findAuthorName } from "../../../sync/householdLink.js";
-import { getAccountRole } from "./getAccountRole.js";
 
 /**
  * Returns `{ email, displayName, role, householdId }`, or null when signed out. Until the server

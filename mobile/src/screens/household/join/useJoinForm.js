@@ -1,36 +1,40 @@
 import { INVITE_CODE_LENGTH } from "@hopperwise/core";
 import { useNavigation } from "@react-navigation/native";
-import Joi from "joi";
+import { useEffect } from "react";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useSnackbar } from "../../../contexts/SnackbarContext.jsx";
 import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import { useJoinHouseholdMutation } from "../../../hooks/queries/useHouseholdMutations.js";
-import { useSettings } from "../../../hooks/store/useRecordStore.js";
+import { useBackAction } from "../../data/useBackAction.js";
+import { buildCodeRule } from "../buildCodeRule.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
 import { extractInviteCode } from "../inviteCodeText.js";
 import { useReplaceConfirmation } from "./useReplaceConfirmation.js";
-
-const CODE_SCHEMA = Joi.string().length(INVITE_CODE_LENGTH);
 
 export function useJoinForm() {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const isSetUp = Boolean(useSettings());
   const confirmReplacement = useReplaceConfirmation();
   const join = useJoinHouseholdMutation();
 
+  // The screen stays open, because the replacement would discard a record logged meanwhile.
+  useBackAction(join.isPending);
+
+  // Before setup, the arrival of the household's settings has already opened the Dashboard.
+  useEffect(() => {
+    if (join.isSuccess) navigation.goBack();
+  }, [join.isSuccess, navigation]);
+
   async function joinHousehold({ code }) {
     if (!(await confirmReplacement(t("joinHousehold.confirm")))) return;
-    // Before setup, the arrival of the household's settings opens the Dashboard.
-    await join.mutateAsync({ code }, { onSuccess: () => isSetUp && navigation.goBack() });
+    await join.mutateAsync({ code });
     showSnackbar(t("joinHousehold.done"));
   }
 
-  const message = t("joinHousehold.codeIncomplete");
   const form = useValidatedForm({
     defaultValues: { code: "" },
-    rules: { code: CODE_SCHEMA.messages({ "string.empty": message, "string.length": message }) },
+    rules: { code: buildCodeRule(INVITE_CODE_LENGTH, t("joinHousehold.codeIncomplete")) },
     onSubmit: joinHousehold,
   });
   const field = form.getFieldProps("code");

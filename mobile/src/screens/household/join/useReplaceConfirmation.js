@@ -1,28 +1,23 @@
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
-import { useServices } from "../../../contexts/RuntimeContext.jsx";
 import { useSettings } from "../../../hooks/store/useRecordStore.js";
+import { useReplaceDialog } from "../../data/useReplaceDialog.js";
 import { useShareBackup } from "../../data/useShareBackup.js";
 
-/** Returns a function that resolves to true if the device's data may be replaced. */
+/** Returns a function that resolves to true if a household's data may replace the device's. */
 export function useReplaceConfirmation() {
   const { t } = useLocalization();
-  const { dialogs } = useServices();
   const settings = useSettings();
   const shareBackup = useShareBackup();
+  const showReplaceDialog = useReplaceDialog();
 
-  return async function confirmReplacement(confirmLabel) {
+  return async function confirmReplacement(replaceLabel) {
     if (!settings) return true;
-    const choice = await dialogs.showDialog({
+    return showReplaceDialog({
       title: t("household.replace.title"),
       message: t("household.replace.message"),
-      buttons: [
-        { label: t("common.cancel"), value: "cancel", style: "cancel" },
-        { label: t("household.replace.backup"), value: "backup" },
-        { label: confirmLabel, value: "replace", style: "destructive" },
-      ],
+      copyLabel: t("household.replace.backup"),
+      replaceLabel,
+      shareCopy: shareBackup,
     });
-    if (choice !== "backup") return choice === "replace";
-    // The share sheet does not report whether the file was saved, so the user decides again.
-    return (await shareBackup()) && confirmReplacement(confirmLabel);
   };
 }

@@ -3,7 +3,8 @@ import { EmptyView } from "../../../components/common/EmptyView.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useDownloadHouseholdMutation } from "../../../hooks/queries/useHouseholdMutations.js";
-import { getAccountRole } from "../account/getAccountRole.js";
+import { getAccountRole } from "../../../sync/account.js";
+import { useBackAction } from "../../data/useBackAction.js";
 import { ReplaceWarning } from "../join/ReplaceWarning.jsx";
 import { useReplaceConfirmation } from "../join/useReplaceConfirmation.js";
 import { useReportOutcome } from "../useReportOutcome.js";
@@ -15,6 +16,9 @@ function DownloadButton() {
   const download = useDownloadHouseholdMutation();
   const confirmReplacement = useReplaceConfirmation();
   const reportOutcome = useReportOutcome();
+
+  // The screen stays open, because the replacement would discard a record logged meanwhile.
+  useBackAction(download.isPending);
 
   async function downloadHousehold() {
     if (await confirmReplacement(t("household.download.confirm"))) {

@@ -58,12 +58,13 @@ function MemberRow({ link, member }) {
   const today = useToday();
   const isCurrentUser = member.userId === link.userId;
   const isRemovable = link.role === "owner" && !isCurrentUser;
+  const name = isCurrentUser ? t("household.members.you") : member.displayName;
   const date = formatShortDate(toCalendarDate(new Date(member.joinedAt)), today);
 
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} tone={isCurrentUser ? "primary" : "fuel"} />}
-      title={isCurrentUser ? t("household.members.you") : member.displayName}
+      leading={<Avatar name={name} tone={isCurrentUser ? "primary" : "fuel"} />}
+      title={name}
       subtitle={t(`household.members.${member.role === "owner" ? "owner" : "joined"}`, { date })}
       trailing={isRemovable && <RemoveButton householdId={link.householdId} member={member} />}
     />

@@ -12,6 +12,12 @@ export function RemovedView() {
   const reportOutcome = useReportOutcome();
   const unlink = useUnlinkHouseholdMutation();
 
+  // If the join is refused, Household must offer sign-in or the account's new household.
+  async function openJoinForm() {
+    await unlink.mutateAsync();
+    navigation.navigate("JoinHousehold");
+  }
+
   return (
     <StackScreen>
       <EmptyView
@@ -26,7 +32,7 @@ export function RemovedView() {
         <AppButton
           variant="text"
           label={t("household.join")}
-          onPress={() => navigation.navigate("JoinHousehold")}
+          onPress={() => reportOutcome(openJoinForm())}
         />
       </EmptyView>
     </StackScreen>

@@ -43,7 +43,7 @@ export function ProScreen({ route: { params } }) {
       ) : (
         <AppButton
           label={t(getPurchaseLabelKey(offerState, params?.isRenewal))}
-          isDisabled={offerState === "loading" || purchase.isRestoring}
+          isDisabled={offerState === "loading" || purchase.isRestoring || purchase.isPaymentPending}
           isLoading={purchase.isPurchasing}
           onPress={purchase.purchasePro}
         />

@@ -57,6 +57,7 @@ export function useProPurchase() {
     offer: billingStatus.data?.offer,
     outcome: describeOutcome(acquisition, hasPurchaseIntent, t),
     isPurchasing: acquisition.isPending && !isRestore,
+    isPaymentPending: hasPurchaseIntent && acquisition.error?.code === "purchasePending",
     isRestoring: acquisition.isPending && isRestore,
     reloadOffer: () => billingStatus.refetch(),
     purchasePro: () => acquisition.mutate({ isRestore: false }),

@@ -1,4 +1,4 @@
-import Joi from "joi";
+import { EMAIL_SCHEMA } from "@hopperwise/core";
 import { AppButton } from "../../../components/button/AppButton.jsx";
 import { ErrorBanner } from "../../../components/common/ErrorBanner.jsx";
 import { TextField } from "../../../components/input/TextField.jsx";
@@ -8,8 +8,6 @@ import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import { useRequestLoginCodeMutation } from "../../../hooks/queries/useAccountMutations.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
 import { ScreenHeading } from "../ScreenHeading.jsx";
-
-const EMAIL_SCHEMA = Joi.string().trim().email({ tlds: false });
 
 /** Route parameters: an `email` to start with, and the `nextRouteName` to open after sign-in. */
 export function SignInScreen({ navigation, route: { params } }) {

@@ -1,15 +1,14 @@
 import { LOGIN_CODE_LENGTH } from "@hopperwise/core";
 import { useNavigation } from "@react-navigation/native";
-import Joi from "joi";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import {
   useRequestLoginCodeMutation,
   useSignInMutation,
 } from "../../../hooks/queries/useAccountMutations.js";
+import { buildCodeRule } from "../buildCodeRule.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
 
-const CODE_SCHEMA = Joi.string().length(LOGIN_CODE_LENGTH);
 const FIELD_ERROR_CODES = ["loginCodeInvalid", "loginCodeExpired"];
 
 export function useLoginCodeForm({ email, nextRouteName }) {
@@ -23,10 +22,9 @@ export function useLoginCodeForm({ email, nextRouteName }) {
     if (nextRouteName && !household) navigation.navigate(nextRouteName);
   }
 
-  const message = t("signIn.codeIncomplete");
   const form = useValidatedForm({
     defaultValues: { code: "" },
-    rules: { code: CODE_SCHEMA.messages({ "string.empty": message, "string.length": message }) },
+    rules: { code: buildCodeRule(LOGIN_CODE_LENGTH, t("signIn.codeIncomplete")) },
     onSubmit: ({ code }) => signIn.mutateAsync({ email, code }, { onSuccess: openNextScreen }),
   });
   const field = form.getFieldProps("code");
