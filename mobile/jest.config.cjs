@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 // Metro bundles this library's source. Jest would load its CommonJS build, which has no worklets.
 const GESTURE_HANDLER_SOURCES = {
   "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+  "^react-native-gesture-handler/jest-utils$": "react-native-gesture-handler/src/jestUtils",
   "^react-native-gesture-handler/(ReanimatedSwipeable)$":
     "react-native-gesture-handler/src/components/$1",
 };

@@ -3,7 +3,7 @@ import { buildDataset, buildDelivery, buildReading } from "@hopperwise/core/test
 import { buildSteadyHistory } from "@hopperwise/core/test/fuelHistories.js";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/src/jestUtils";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { ChartCard } from "../../src/components/chart/ChartCard.jsx";
 import { renderApp, runAndSettle } from "../renderApp.jsx";
 import { openTab, pressButton, selectSegment, typeText } from "../userActions.js";
