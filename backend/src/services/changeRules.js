@@ -13,19 +13,12 @@ function buildRejection(change, { code, message }, storedRecord = null) {
   return { id, changeId, code, message, record: storedRecord };
 }
 
-export function findChangeError(change) {
-  const message = findRecordError(change);
-  if (message) return message;
-  // JSON.parse can create this own key, which joi treats as the prototype instead of refusing it.
-  return Object.hasOwn(change, "__proto__") ? '"__proto__" is not allowed' : null;
-}
-
 /** Splits arbitrary JSON values into valid records and rejections. */
 export function validateChanges(changes) {
   const records = [];
   const invalidChanges = [];
   for (const change of changes) {
-    const message = findChangeError(change);
+    const message = findRecordError(change);
     if (message) invalidChanges.push(buildRejection(change, { code: "invalidRecord", message }));
     else records.push(change);
   }

@@ -1,3 +1,4 @@
+import { findRecordError } from "@hopperwise/core";
 import { HttpError } from "../errors/HttpError.js";
 import {
   deleteHouseholdById,
@@ -7,7 +8,7 @@ import {
 import { deleteUnusedInvites, findNewestUsableInvite } from "../repositories/inviteRepository.js";
 import { deleteMember } from "../repositories/memberRepository.js";
 import { runWithUserLock } from "./accountService.js";
-import { findChangeError, validateChanges } from "./changeRules.js";
+import { validateChanges } from "./changeRules.js";
 import { addMember, runWithHouseholdLock, runWithHouseholdSnapshot } from "./householdAccess.js";
 import { issueInvite } from "./inviteService.js";
 import { pushRecords } from "./syncService.js";
@@ -17,7 +18,7 @@ function assertSettingsFirst([firstChange]) {
   if (firstChange?.type !== "settings") {
     throw new HttpError("invalidRequest", "changes[0] must be the settings record");
   }
-  const message = findChangeError(firstChange);
+  const message = findRecordError(firstChange);
   if (message) throw new HttpError("invalidRequest", `changes[0]: ${message}`);
 }
 
