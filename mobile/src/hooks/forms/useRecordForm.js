@@ -1,25 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { describeSaveError, useRecordActions } from "../store/useRecordActions.js";
-import { useConfirm } from "../useConfirm.js";
+import { useDiscardConfirmation } from "./useDiscardConfirmation.js";
 import { useValidatedForm } from "./useValidatedForm.js";
-
-function useDiscardConfirmation(hasUnsavedChanges) {
-  const { t } = useLocalization();
-  const navigation = useNavigation();
-  const confirmAction = useConfirm();
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t("discard.title"),
-      message: t("discard.message"),
-      confirmLabel: t("discard.confirm"),
-      cancelLabel: t("discard.cancel"),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-}
 
 /**
  * A form route that stores `createDrafts(values)` and closes. It stays open if the write fails,
