@@ -3,23 +3,29 @@ import { Keyboard, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 // Android emits only the "did" events.
-const [SHOW_EVENT, HIDE_EVENT] =
-  Platform.OS === "ios"
-    ? ["keyboardWillShow", "keyboardWillHide"]
-    : ["keyboardDidShow", "keyboardDidHide"];
+const SHOW_EVENTS = ["keyboardWillShow", "keyboardDidShow"];
+const HIDE_EVENTS = ["keyboardWillHide", "keyboardDidHide"];
 
-/** The bottom safe-area inset, or 0 while the keyboard covers that area. */
+/**
+ * The bottom padding of content in a KeyboardAvoidingView: the safe-area inset, or 0 while that
+ * view avoids the keyboard. It ignores a keyboard that was open before it mounted, so the padding
+ * is then the keyboard's height.
+ */
 export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
-  const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
+  const [keyboardInset, setKeyboardInset] = useState(() => {
+    if (!Keyboard.isVisible()) return null;
+    // Android reports the height without the navigation bar.
+    return Keyboard.metrics().height + (Platform.OS === "android" ? bottom : 0);
+  });
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsKeyboardVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsKeyboardVisible(false)),
+      ...SHOW_EVENTS.map((name) => Keyboard.addListener(name, () => setKeyboardInset(0))),
+      ...HIDE_EVENTS.map((name) => Keyboard.addListener(name, () => setKeyboardInset(null))),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return isKeyboardVisible ? 0 : bottom;
+  return keyboardInset ?? bottom;
 }

@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { MIN_TOUCH_SIZE, typography } from "../../constants/theme/index.js";
 import { useColors } from "../../hooks/useColors.js";
+import { useInputFocus } from "./useInputFocus.js";
 
 // Width of a bold digit in the system fonts, as a fraction of the font size.
 const DIGIT_WIDTH_RATIO = 0.68;
@@ -9,15 +9,15 @@ const DIGIT_WIDTH_RATIO = 0.68;
 /** A large typed number. It is as wide as its text, and shrinks its font to fit `maxWidth`. */
 export function FigureInput({ label, text, onChangeText, hasError, maxWidth }) {
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  const { viewRef, isFocused, focusProps } = useInputFocus({ selectTextOnFocus: true });
   const textWidthRatio = Math.max(text.length, 1) * DIGIT_WIDTH_RATIO;
   const fontSize = Math.min(typography.figure.fontSize, maxWidth / textWidthRatio);
 
   return (
     <TextInput
+      ref={viewRef}
       aria-label={label}
       inputMode="decimal"
-      selectTextOnFocus
       allowFontScaling={false}
       maxLength={10}
       placeholder="0"
@@ -25,8 +25,7 @@ export function FigureInput({ label, text, onChangeText, hasError, maxWidth }) {
       selectionColor={colors.primary}
       value={text}
       onChangeText={onChangeText}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      {...focusProps}
       style={[
         styles.input,
         {
@@ -48,6 +47,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
     fontWeight: typography.figure.fontWeight,
+    includeFontPadding: false,
     textAlign: "center",
   },
 });

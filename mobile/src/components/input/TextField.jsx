@@ -4,12 +4,23 @@ import { radii, spacing } from "../../constants/theme/index.js";
 import { useColors } from "../../hooks/useColors.js";
 import { Caption } from "../common/AppText.jsx";
 import { FieldError } from "./FieldError.jsx";
+import { useInputFocus } from "./useInputFocus.js";
 
 /** A labelled text input with `error`, or else `hint`, below it. Other props go to the input. */
-export function TextField({ label, value, onChange, error, hint, suffix, ...inputProps }) {
+export function TextField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  suffix,
+  selectTextOnFocus,
+  ...inputProps
+}) {
   const colors = useColors();
+  const { viewRef, focusProps } = useInputFocus({ selectTextOnFocus });
   return (
-    <View>
+    <View ref={viewRef}>
       <TextInput
         mode="outlined"
         label={label}
@@ -20,6 +31,7 @@ export function TextField({ label, value, onChange, error, hint, suffix, ...inpu
         right={suffix && <TextInput.Affix text={suffix} />}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
+        {...focusProps}
         {...inputProps}
       />
       <FieldError message={error} />

@@ -1,8 +1,8 @@
-import { createContext, useContext, useRef } from "react";
+import { createContext, useContext, useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme/index.js";
 
-const ScrollToViewContext = createContext(null);
+const ScrollContentContext = createContext(null);
 
 function measureVerticalBounds(view) {
   return new Promise((resolve) => {
@@ -20,19 +20,39 @@ function computeScrollDistance(viewport, target) {
 /** A scrolling column with the screen gutter and the gap between cards. */
 export function ScrollContent({ bottomPadding = spacing.lg, children }) {
   const scrollViewRef = useRef(null);
+  const focusedViewRef = useRef(null);
   const scrollY = useRef(0);
 
-  async function scrollToView(view) {
-    const views = [scrollViewRef.current.getNativeScrollRef(), view];
-    const [viewport, target] = await Promise.all(views.map(measureVerticalBounds));
-    const distance = computeScrollDistance(viewport, target);
-    if (distance !== 0)
-      scrollViewRef.current?.scrollTo({ y: Math.max(scrollY.current + distance, 0) });
+  const scrollContent = useMemo(
+    () => ({
+      async scrollToView(view) {
+        const views = [scrollViewRef.current.getNativeScrollRef(), view];
+        const [viewport, target] = await Promise.all(views.map(measureVerticalBounds));
+        const distance = computeScrollDistance(viewport, target);
+        if (distance !== 0)
+          scrollViewRef.current?.scrollTo({ y: Math.max(scrollY.current + distance, 0) });
+      },
+
+      /** Keeps `view` visible when the viewport resizes, until the returned function is called. */
+      trackFocusedView(view) {
+        focusedViewRef.current = view;
+        return () => {
+          if (focusedViewRef.current === view) focusedViewRef.current = null;
+        };
+      },
+    }),
+    [],
+  );
+
+  // The keyboard shrinks the viewport after the input gets focus, and iOS does not scroll again.
+  function scrollToFocusedView() {
+    if (focusedViewRef.current) scrollContent.scrollToView(focusedViewRef.current);
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      onLayout={scrollToFocusedView}
       onScroll={(event) => {
         scrollY.current = event.nativeEvent.contentOffset.y;
       }}
@@ -40,19 +60,22 @@ export function ScrollContent({ bottomPadding = spacing.lg, children }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     >
-      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      <ScrollContentContext value={scrollContent}>{children}</ScrollContentContext>
     </ScrollView>
   );
 }
 
+/** Returns `{ scrollToView, trackFocusedView }` of the enclosing ScrollContent, or null. */
+export const useScrollContent = () => useContext(ScrollContentContext);
+
 /** A View that the enclosing ScrollContent reveals when it appears: an error or an open picker. */
 export function ScrollIntoView(props) {
-  const scrollToView = useContext(ScrollToViewContext);
+  const scrollContent = useScrollContent();
   const viewRef = useRef(null);
   return (
     <View
       ref={viewRef}
-      onLayout={() => viewRef.current && scrollToView?.(viewRef.current)}
+      onLayout={() => viewRef.current && scrollContent?.scrollToView(viewRef.current)}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { AppButton } from "../../components/button/AppButton.jsx";
 import { ButtonRow } from "../../components/button/ButtonRow.jsx";
 import { FormActions } from "../../components/button/FormActions.jsx";
@@ -17,6 +18,12 @@ export function RefillSheet({ navigation }) {
   const { form, preview, storageError } = useRefillForm(refill);
   const quantityProps = form.getFieldProps("quantity");
 
+  // This sheet stays mounted under the next one, so its amount field would keep the focus.
+  function openSheet(routeName) {
+    Keyboard.dismiss();
+    navigation.navigate(routeName);
+  }
+
   return (
     <BottomSheet
       title={t(refill ? "refill.editTitle" : "refill.title")}
@@ -33,13 +40,13 @@ export function RefillSheet({ navigation }) {
             variant="tonal"
             icon="truck-outline"
             label={t("delivery.title")}
-            onPress={() => navigation.navigate("Delivery")}
+            onPress={() => openSheet("Delivery")}
           />
           <AppButton
             variant="tonal"
             icon="clipboard-check-outline"
             label={t("storageCount.title")}
-            onPress={() => navigation.navigate("StorageCount")}
+            onPress={() => openSheet("StorageCount")}
           />
         </ButtonRow>
       ) : (
