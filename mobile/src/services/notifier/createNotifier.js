@@ -22,6 +22,22 @@ function schedule(key, fireAt, { title, body }) {
   });
 }
 
+// Android 12 and later can deliver an alarm an hour after its time. A new plan holds only future
+// alerts, so cancelling an overdue notification would lose it. iOS reports no "date" triggers.
+function isOverdue({ trigger }) {
+  return trigger.type === "date" && trigger.value <= Date.now();
+}
+
+/** Cancels every notification whose time has not come. */
+async function cancelAll() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  await Promise.all(
+    requests
+      .filter((request) => !isOverdue(request))
+      .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
+  );
+}
+
 function subscribeToTaps(listener) {
   let handledIdentifier = null;
 
@@ -46,7 +62,7 @@ export function createNotifier() {
     getPermission,
     requestPermission,
     schedule,
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    cancelAll,
     subscribeToTaps,
   };
 }

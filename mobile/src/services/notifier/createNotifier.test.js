@@ -5,8 +5,9 @@ import { createNotifier } from "./createNotifier.js";
 jest.mock("expo-notifications", () => ({
   ...jest.requireActual("expo-notifications"),
   addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -66,10 +67,28 @@ test("schedule moves a fireAt that has just passed into the future", async () =>
   expect(trigger.date - NOW).toBeGreaterThan(1_000);
 });
 
-test("cancelAll cancels every scheduled notification", async () => {
+test.each([
+  ["Android", { type: "date", value: NOW.getTime() + 60_000 }],
+  ["iOS", { type: "timeInterval", seconds: 60 }],
+])("cancelAll cancels a future notification with an %s trigger", async (_platform, trigger) => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: "os-1", trigger },
+  ]);
+
   await createNotifier().cancelAll();
 
-  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("os-1");
+});
+
+test("cancelAll keeps an overdue notification that Android has not delivered yet", async () => {
+  const trigger = { type: "date", value: NOW.getTime() - 60_000 };
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: "os-1", trigger },
+  ]);
+
+  await createNotifier().cancelAll();
+
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 });
 
 test("a notification is shown while the app is in the foreground", async () => {
