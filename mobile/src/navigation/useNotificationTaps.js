@@ -12,7 +12,7 @@ const ROUTE_BY_ALERT_KIND = {
   service: { name: "Tabs", params: { screen: "Service" } },
 };
 
-/** Opens the screen that resolves a tapped notification. */
+/** Opens the screen that resolves a tapped notification, and closes the others above the tabs. */
 export function useNotificationTaps() {
   const { notifier } = useServices();
   const navigation = useNavigation();
@@ -20,7 +20,13 @@ export function useNotificationTaps() {
   useEffect(() => {
     return notifier.subscribeToTaps((key) => {
       const { name, params } = ROUTE_BY_ALERT_KIND[getAlertKind(key)];
-      navigation.navigate(name, params, { pop: true });
+      if (name === "Tabs") {
+        navigation.popTo(name, params);
+      } else {
+        // An open sheet may edit another record, and iOS shows no back button on a screen above it.
+        const [tabsRoute] = navigation.getState().routes;
+        navigation.reset({ index: 1, routes: [tabsRoute, { name }] });
+      }
     });
   }, [navigation, notifier]);
 }

@@ -3,6 +3,7 @@ import {
   buildDataset,
   buildDelivery,
   buildReading,
+  buildRefill,
   buildSupplier,
   getDayDate,
 } from "@hopperwise/core/test/builders.js";
@@ -11,8 +12,8 @@ import { screen } from "@testing-library/react-native";
 import { SCHEDULED_ALERTS_KEY } from "../../src/alerts/alertScheduler.js";
 import { runBackgroundRefresh } from "../../src/runtime/backgroundRefresh.js";
 import { findScheduledNotification } from "../queries.js";
-import { renderApp, runAndSettle } from "../renderApp.jsx";
-import { openTab, pressButton, typeText } from "../userActions.js";
+import { readStoredDataset, renderApp, runAndSettle } from "../renderApp.jsx";
+import { answerDialog, openTab, pressButton, selectSegment, typeText } from "../userActions.js";
 
 /** A boiler that burns 10 kg per day, with `levelKg` in the hopper now. */
 function buildBurningDataset(levelKg, settings, records = []) {
@@ -135,6 +136,29 @@ describe("resolving an alert", () => {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
   );
+
+  test("tapping a refill notification replaces the edit form of an earlier refill", async () => {
+    const { services } = await renderApp({
+      dataset: buildBurningDataset(100, {}, [buildRefill(-2, 30)]),
+    });
+    await openTab("History");
+    await selectSegment("Refills");
+    await pressButton(/2 bags/);
+    await runAndSettle(() => services.notifier.tapNotification("hopperNow"));
+    await pressButton("Save refill");
+
+    expect((await readStoredDataset(services)).refills).toHaveLength(2);
+  });
+
+  test("tapping a notification asks before it discards typed input", async () => {
+    const { services } = await renderApp({ dataset: buildBurningDataset(100) });
+    await pressButton("Refill hopper");
+    await typeText("Amount", "3");
+    await runAndSettle(() => services.notifier.tapNotification("orderSoon"));
+    await answerDialog(services, "Keep editing");
+
+    expect(screen.getByLabelText("Amount")).toHaveDisplayValue("3");
+  });
 
   test("the order banner says when it assumes unlogged refills", async () => {
     const { services } = await renderApp({
