@@ -24,6 +24,8 @@ export function RootStack({ phase }) {
   return (
     <Stack.Navigator
       screenOptions={{
+        // By default, iOS 26 goes back on any drag to the right, also on a chart or a slider.
+        fullScreenGestureEnabled: false,
         headerShadowVisible: false,
         headerTitleAlign: "center",
         headerBackButtonDisplayMode: "minimal",
