@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState } from "react";
 import { AppSnackbar } from "../components/common/AppSnackbar.jsx";
+import { WindowOverlay } from "../components/common/WindowOverlay.jsx";
 
 const ShowSnackbarContext = createContext(null);
 const SnackbarHeightContext = createContext(0);
@@ -19,14 +20,16 @@ export function SnackbarProvider({ children }) {
       <SnackbarHeightContext value={snackbar.isVisible ? height : 0}>
         {children}
       </SnackbarHeightContext>
-      <AppSnackbar
-        key={snackbar.key}
-        isVisible={snackbar.isVisible}
-        message={snackbar.message}
-        action={snackbar.action}
-        onDismiss={hideSnackbar}
-        onHeightChange={setHeight}
-      />
+      <WindowOverlay>
+        <AppSnackbar
+          key={snackbar.key}
+          isVisible={snackbar.isVisible}
+          message={snackbar.message}
+          action={snackbar.action}
+          onDismiss={hideSnackbar}
+          onHeightChange={setHeight}
+        />
+      </WindowOverlay>
     </ShowSnackbarContext>
   );
 }

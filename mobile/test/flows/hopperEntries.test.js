@@ -4,7 +4,9 @@ import {
   buildRefill,
   getDayInstant,
 } from "@hopperwise/core/test/builders.js";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { getFigure } from "../queries.js";
 import { readStoredDataset, renderApp, runAndSettle } from "../renderApp.jsx";
 import {
@@ -30,6 +32,17 @@ describe("Refill hopper", () => {
 
     expect(getFigure("Storage")).toHaveTextContent(/Storage70 kg/);
     expect(getFigure("In the hopper")).toHaveTextContent(/90 of 150 kg/);
+  });
+
+  test("a delivery saved from the blocked sheet shows Undo above that sheet", async () => {
+    await openSheet("Refill hopper", { startingInventoryKg: 10 });
+    await pressButton("Log delivery");
+    await pressButton("More");
+    await pressButton("Save delivery");
+
+    const topLayer =
+      Platform.OS === "ios" ? within(screen.UNSAFE_getByType(FullWindowOverlay)) : screen;
+    expect(topLayer.getByText("Undo")).toBeOnTheScreen();
   });
 
   test("a refill larger than storage is blocked with a message", async () => {
