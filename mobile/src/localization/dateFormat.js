@@ -16,7 +16,12 @@ export function createDateFormat({ locale, is24Hour, t }) {
   const createFormatter = (options) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
   const formatterByStyle = {};
-  const twelveHourFormatter = createFormatter({ hour: "numeric", minute: "2-digit", hour12: true });
+  // With `hour12`, a locale that defaults to 24 hours would print noon as "0:00 pm".
+  const twelveHourFormatter = createFormatter({
+    hour: "numeric",
+    minute: "2-digit",
+    hourCycle: "h12",
+  });
 
   /** `style` is a key of OPTIONS_BY_DATE_STYLE. */
   function formatDate(calendarDate, style = "dayMonthYear") {
