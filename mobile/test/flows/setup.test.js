@@ -1,5 +1,5 @@
 import { createFakeServices } from "@hopperwise/dev/fakes/createFakeServices.js";
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { readStoredDataset, renderApp } from "../renderApp.jsx";
 import { pickDate, pressButton, selectOption, selectSegment, typeText } from "../userActions.js";
 
@@ -89,6 +89,15 @@ test("a level above the capacity is refused", async () => {
   await pressButton("Next");
 
   expect(screen.getByText("Your hopper only holds 80 kg.")).toBeOnTheScreen();
+});
+
+test("a field error is in a live region that has a native view", async () => {
+  await openStep(3);
+  await typeText("Hopper level", "101");
+  await pressButton("Next");
+
+  const liveRegions = screen.UNSAFE_getAllByProps({ "aria-live": "polite", collapsable: false });
+  expect(within(liveRegions.at(-1)).getByText(/Your hopper only holds/)).toBeOnTheScreen();
 });
 
 test("raising the capacity clears the level's error", async () => {

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { LIVE_REGION_PROPS, useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { Banner } from "./Banner.jsx";
 
 /** Shows and announces a failed action. Renders nothing without a `message`. */
@@ -7,7 +7,7 @@ export function ErrorBanner({ message, ...props }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View aria-live="polite">
+    <View {...LIVE_REGION_PROPS}>
       <Banner tone="error" message={message} {...props} />
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme/index.js";
-import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { LIVE_REGION_PROPS, useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { Caption } from "../common/AppText.jsx";
 import { Icon } from "../common/Icon.jsx";
 import { ScrollIntoView } from "../layout/ScrollContent.jsx";
@@ -9,7 +9,7 @@ export function FieldError({ message, style }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <ScrollIntoView aria-live="polite" style={[styles.row, style]}>
+    <ScrollIntoView {...LIVE_REGION_PROPS} style={[styles.row, style]}>
       <Icon name="alert-circle" size={18} color="error" />
       <Caption variant="captionStrong" color="error" style={styles.message}>
         {message}

@@ -8,7 +8,7 @@ import { StackScreen } from "../../components/layout/StackScreen.jsx";
 import { spacing } from "../../constants/theme/index.js";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { describeSaveError } from "../../hooks/store/useRecordActions.js";
-import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { LIVE_REGION_PROPS, useAnnouncement } from "../../hooks/useAnnouncement.js";
 
 /** Frame of the setup step whose texts are under `setup.<name>`. */
 export function SetupStep({ name, wizard, form, children }) {
@@ -38,7 +38,7 @@ export function SetupStep({ name, wizard, form, children }) {
 
   return (
     <StackScreen footer={footer}>
-      <View style={styles.header}>
+      <View {...LIVE_REGION_PROPS} style={styles.header}>
         <StepIndicator stepIndex={wizard.stepIndex} stepCount={wizard.stepCount} />
         <AppText role="heading" variant="screenTitle">
           {title}
