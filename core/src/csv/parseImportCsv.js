@@ -21,8 +21,8 @@ function* runParseSteps(text, options) {
   const table = readTable(text);
   if (table.error) return buildResult({ error: table.error });
 
-  const columns = describeColumns(table, options.locale);
-  const requestedMapping = options.mapping ?? detectMapping(columns, options);
+  const columns = describeColumns(table, options);
+  const requestedMapping = options.mapping ?? detectMapping(columns, options.recordType);
   const existingEntries = Object.entries(requestedMapping).filter(([, index]) => columns[index]);
   const { mapping, mappableFields, missingFields } = resolveImportMapping(
     Object.fromEntries(existingEntries),

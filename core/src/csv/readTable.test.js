@@ -68,6 +68,13 @@ describe("table layout", () => {
     ]);
   });
 
+  test("rejects the rows of an adjacent table with other columns", () => {
+    expect(parseText("No,Date,Bags,Date,kg\n1,2025-10-01,2,2026-01-01,900")).toMatchObject({
+      records: [{ amount: 30 }],
+      rowErrors: [{ code: "otherTable" }, { code: "otherTable" }],
+    });
+  });
+
   test("numbers rows as a spreadsheet shows them", () => {
     const text = 'sep=,\nTitle\n\nDate,Bags,Note\n2025-10-01,2,"two\nlines"\n2025-11-01,,';
     expect(parseText(text).rowErrors).toMatchObject([{ rowNumber: 5 }]);

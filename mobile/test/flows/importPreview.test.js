@@ -155,6 +155,21 @@ describe("rejected rows", () => {
     expect(getAccessibleGroup("Row 4")).toHaveTextContent(/Skipped/);
   });
 
+  test("include a number that an unquoted comma splits", async () => {
+    await previewCsv(await openImport(), "Date,kg,Cost,Supplier\n2026-12-01,1,000,380");
+
+    expect(getAccessibleGroup("Row 2")).toHaveTextContent(/split a number in two/);
+  });
+
+  test("are not hidden by earlier skipped rows", async () => {
+    await previewCsv(
+      await openImport(),
+      `${DELIVERIES_CSV}${"\nTotal,70".repeat(5)}\n2026-02-30,5`,
+    );
+
+    expect(screen.getByText("Row 9")).toBeOnTheScreen();
+  });
+
   test("leave nothing to import when there is no other row", async () => {
     await previewCsv(await openImport(), "Date,kg\n2026-12-01,0");
 

@@ -22,7 +22,7 @@ const SCORE_BY_UNIT = { bag: 2, percent: 1, unsupported: -4 };
 const WEIGHT_UNIT_SCORE = 3;
 // "Total cost" is the full price, but "Total bags" may be a running total.
 const TOTAL_SCORE_BY_FIELD = { cost: 2, amount: -1.5 };
-const POSSIBLE_COST_PATTERN = /^(?:total )?(?:amount|pounds|invoice|rechnung|brutto|facture|ttc)$/;
+const POSSIBLE_COST_PATTERN = /^(?:total )?(?:amount|invoice|rechnung|brutto|facture|ttc)$/;
 const TON_UNITS = ["ton", "tonne", "shortTon"];
 
 const isBagWord = (token) => parseUnit(token) === "bag";
@@ -114,7 +114,7 @@ export function classifyHeader(text) {
     score: scoreHeader(header, field),
     measure:
       field === "bagSize" ? findMeasure(tokens.filter((token) => !isBagWord(token))) : measure,
-    currencyToken: mayBeCost && tokens.includes("pounds") ? "£" : currencyToken,
+    currencyToken,
     impliedRecordType: findImpliedRecordType(header),
     isCount: hasMeaning("count"),
     isUnitPrice: field === "price" && (measure !== null || hasMeaning("unitPrice", "unit", "per")),

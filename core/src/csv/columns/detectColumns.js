@@ -5,6 +5,7 @@ import { parseRecordType } from "../cells/keywords.js";
 import { parseNumberCell, splitNumberCell } from "../cells/numbers.js";
 import { classifyHeader } from "./classifyHeader.js";
 import { isDataRow } from "./findHeader.js";
+import { findSterlingColumns, POUNDS_PATTERN } from "./findSterlingColumns.js";
 import { resolveField } from "./resolveField.js";
 
 const SAMPLE_COUNT = 20;
@@ -38,16 +39,23 @@ function confirmField(field, samples) {
  * Returns `classifyHeader`'s result for each column, with its `index`, its `header`, its first
  * non-empty cells as `samples`, and its `numbers` in the first data rows (0 for any other cell).
  */
-export function describeColumns({ headers, rows }, locale) {
+export function describeColumns({ headers, rows }, options) {
   const dataRows = rows.slice(0, SAMPLE_COUNT).filter(isDataRow);
-  const parseValue = (cell = "") => parseNumberCell(cell, getDecimalSeparator(locale))?.value ?? 0;
-  return headers.map((header, index) => {
+  const decimalSeparator = getDecimalSeparator(options.locale);
+  const parseValue = (cell = "") => parseNumberCell(cell, decimalSeparator)?.value ?? 0;
+  const columns = headers.map((header, index) => {
     const samples = collectSamples(rows, index);
     const numbers = dataRows.map(({ cells }) => parseValue(cells[index]));
     const description = classifyHeader(header);
     const field = confirmField(description.field, samples);
     return { ...description, field, index, header, samples, numbers };
   });
+  const sterlingColumns = findSterlingColumns(columns, options);
+  return columns.map((column) =>
+    sterlingColumns.includes(column)
+      ? { ...column, ...classifyHeader(column.header.replace(POUNDS_PATTERN, "£")) }
+      : column,
+  );
 }
 
 /** "Bags bought" is the last choice for refills, and "Bags used" for deliveries. */
@@ -56,12 +64,11 @@ function scoreColumn({ score, impliedRecordType }, recordType) {
 }
 
 /** Returns `{ [field]: columnIndex }` with the best column of each recognized field. */
-export function detectMapping(columns, options) {
-  const { recordType } = options;
+export function detectMapping(columns, recordType) {
   const scores = columns.map((column) => scoreColumn(column, recordType));
   const mapping = {};
   for (const [index, column] of columns.entries()) {
-    const field = resolveField(column, columns, options);
+    const field = resolveField(column, columns, recordType);
     if (!field) continue;
     if (!(field in mapping) || scores[index] > scores[mapping[field]]) mapping[field] = index;
   }

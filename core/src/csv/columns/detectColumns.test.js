@@ -10,9 +10,14 @@ describe('a column headed "Pounds"', () => {
     expect(records).toMatchObject([{ amount: 975, costMinor: 38000, currency: "GBP" }]);
   });
 
-  test("is the cost for an owner who uses kg if it has pence", () => {
-    const { records } = parseText(buildCsv("Bags;Pounds", "65;380.50"));
-    expect(records).toMatchObject([{ amount: 975, costMinor: 38050, currency: "GBP" }]);
+  test("is the cost for an owner who uses kg if it is too small for the bags' weight", () => {
+    const { records } = parseText(buildCsv("Bags;Pounds", "65;380"));
+    expect(records).toMatchObject([{ amount: 975, costMinor: 38000, currency: "GBP" }]);
+  });
+
+  test("is the weight for an owner who uses kg if it fits the bags", () => {
+    const { records } = parseText(buildCsv("Bags;Pounds", "50;2000.00"), { currency: "CAD" });
+    expect(records).toMatchObject([{ amount: expect.closeTo(907.186), costMinor: 0 }]);
   });
 
   test("does not replace a missing quantity for an owner who pays in GBP", () => {
@@ -24,6 +29,15 @@ describe('a column headed "Pounds"', () => {
     const amounts = parseField("amount", buildCsv("Bags;Pounds", "50;2000"), US_OPTIONS);
     expect(amounts).toEqual([expect.closeTo(907.186)]);
   });
+});
+
+test.each([
+  ["Pounds paid", "390"],
+  ["Amount (pounds)", "390"],
+  ["Pounds per bag", "6"],
+])("%s is money for an owner who pays in GBP", (header, cell) => {
+  const { records } = parseText(buildCsv(`Bags;${header}`, `65;${cell}`), { currency: "GBP" });
+  expect(records).toMatchObject([{ amount: 975, costMinor: 39000 }]);
 });
 
 describe("competing quantity columns", () => {
@@ -63,5 +77,10 @@ describe("competing cost columns", () => {
   test("a running total is ignored", () => {
     const text = buildCsv("Bags;Cost;Total", "1;6;6", "2;12;18", "1;7;25");
     expect(parseField("costMinor", text)).toEqual([600, 1200, 700]);
+  });
+
+  test("a running total is ignored when the newest row is first", () => {
+    const text = buildCsv("Bags;Cost;Total", "1;7;25", "2;12;18", "1;6;6");
+    expect(parseField("costMinor", text)).toEqual([700, 1200, 600]);
   });
 });

@@ -56,6 +56,7 @@ export const HEADER_REPLACEMENTS = [
   [/(tonnen|kilo|sack)preis/i, "preis pro $1"],
   [/\w*pauschale|(?:liefer|versand|transport|fracht)kosten/i, "pauschale"],
   [/(cost|price|paid)\W+(?:in )?pounds/i, "$1 £"],
+  [/pounds (paid|spent|sterling)/i, "paid £"],
   [/([([/] ?|\b(?:in|pro|je) )to\b(?! \w)/i, "$1tonnen"],
   [/\(livres\)/i, "(lb)"],
   [/(^|\()p\/kg/, "$1pence/kg"],

@@ -5,24 +5,14 @@ const MIN_BAG_WEIGHT = 5;
 const MAX_BAG_WEIGHT = 55;
 const MONEY_PATTERN = /[.,]\d\d$|[€$£]/;
 
-/** "Pounds" is money for an owner who pays in GBP, and "Amount" if it is written like 380.50. */
-function isLikelyMoney({ mayBeCost, currencyToken, samples }, { unit, currency }) {
-  if (!mayBeCost) return false;
-  const hasMoneyCell = samples.some((cell) => MONEY_PATTERN.test(cell));
-  if (currencyToken === "£") return currency === "GBP" || (unit === "kg" && hasMoneyCell);
-  return hasMoneyCell;
-}
+const isLikelyMoney = ({ mayBeCost, samples }) =>
+  mayBeCost && samples.some((cell) => MONEY_PATTERN.test(cell));
 
-/** For an owner who uses kg, "Pounds" that are likely money are never the quantity. */
-function isSterling(column, options) {
-  return options.unit === "kg" && column.currencyToken === "£" && isLikelyMoney(column, options);
-}
-
-/** A header such as "Amount" names the cost if another column holds the quantity. */
-function isUnnamedCost(column, otherColumns, options) {
+/** Beside a quantity and without a cost column, an "Amount" such as 380.50 is the cost. */
+function isUnnamedCost(column, otherColumns) {
   return (
-    isLikelyMoney(column, options) &&
-    otherColumns.some((other) => other.field === "amount" && !isLikelyMoney(other, options)) &&
+    isLikelyMoney(column) &&
+    otherColumns.some((other) => other.field === "amount" && !isLikelyMoney(other)) &&
     !otherColumns.some((other) => ["cost", "unit"].includes(other.field))
   );
 }
@@ -34,13 +24,20 @@ function isCostDetail({ field, mayBeFee, samples }, otherColumns) {
   return field === "cost" && (mayBeFee || isText) && otherColumns.some(isPelletCost);
 }
 
-/** True if `column` grows in each row by the number in `other`. */
+function isCumulativeSum(totals, values) {
+  return totals.slice(1).every((total, index) => {
+    const increase = total - totals[index];
+    return increase > 0 && Math.abs(increase - values[index + 1]) < ROUNDING_TOLERANCE;
+  });
+}
+
+/** True if `column` accumulates the numbers in `other`, in either sort direction. */
 function isRunningTotal({ field, numbers }, other) {
   if (field !== other.field || numbers.length < MIN_RUNNING_TOTAL_ROW_COUNT) return false;
-  return numbers.slice(1).every((total, index) => {
-    const increase = total - numbers[index];
-    return increase > 0 && Math.abs(increase - other.numbers[index + 1]) < ROUNDING_TOLERANCE;
-  });
+  return (
+    isCumulativeSum(numbers, other.numbers) ||
+    isCumulativeSum([...numbers].reverse(), [...other.numbers].reverse())
+  );
 }
 
 /** A weight that is too small for the bag count beside it is the weight of one bag. */
@@ -56,17 +53,14 @@ function isBagWeight({ field, measure, numbers }, other) {
 }
 
 /** Corrects the field of `column` by the file's other columns. Null leaves the column unused. */
-export function resolveField(column, columns, options) {
+export function resolveField(column, columns, recordType) {
   const { field, isUnitPrice } = column;
   if (field === "date") return field;
   const otherColumns = columns.filter((other) => other !== column);
-  if (isSterling(column, options)) {
-    return otherColumns.some((other) => other.field === "cost" && !other.mayBeFee) ? null : "cost";
-  }
-  if (isUnnamedCost(column, otherColumns, options)) return "cost";
+  if (isUnnamedCost(column, otherColumns)) return "cost";
   if (isCostDetail(column, otherColumns)) return null;
   if (otherColumns.some((other) => isRunningTotal(column, other))) return null;
-  const isDelivery = options.recordType === "delivery";
+  const isDelivery = recordType === "delivery";
   if (isDelivery && otherColumns.some((other) => isBagWeight(column, other))) return "bagSize";
   // Beside "Price per bag", a bare "Price" is the total.
   const hasUnitPrice = otherColumns.some((other) => other.isUnitPrice);

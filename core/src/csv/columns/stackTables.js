@@ -1,11 +1,13 @@
 import { hasContent, normalizeText } from "../cells/text.js";
 import { listHeaderFields } from "./findHeader.js";
 
-/** Returns the index of each header that repeats the first one, apart from a year. */
+/** A table starts at the first header and at each repeat of the first repeated header. */
 function findStartIndexes(headers) {
+  // "Date 2025" repeats "Date 2024".
   const names = headers.map((header) => normalizeText(header).replace(/[^a-z]/g, ""));
-  const firstName = names.find(hasContent);
-  return [...names.keys()].filter((index) => names[index] === firstName);
+  const repeatedName = names.find((name, index) => name && names.lastIndexOf(name) > index);
+  const repeatIndexes = [...names.keys()].filter((index) => names[index] === repeatedName).slice(1);
+  return [names.findIndex(hasContent), ...repeatIndexes];
 }
 
 function sliceColumns(rows, startIndex, endIndex) {

@@ -20,16 +20,21 @@ function inferQuantityUnit(rows, context) {
   const sampleRows = rows.slice(0, SAMPLE_COUNT).filter(hasDate);
   const getAmountKg = (row, unit) =>
     convertQuantityToKg(getNumber(row, quantityField, context) ?? 0, unit, sizes);
+  const isPlausibleUnit = (unit) =>
+    sampleRows.every((row) => getAmountKg(row, unit) <= MAX_PLAUSIBLE_DELIVERY_KG);
   const impliedUnit = "bagSize" in mapping ? "bag" : columns[mapping.price]?.measure?.unit;
-  if (impliedUnit) {
-    const isPlausible = (row) => getAmountKg(row, impliedUnit) <= MAX_PLAUSIBLE_DELIVERY_KG;
-    return sampleRows.every(isPlausible) ? impliedUnit : sizes.appUnit;
+  if (impliedUnit) return isPlausibleUnit(impliedUnit) ? impliedUnit : sizes.appUnit;
+
+  function listPricesPerKg(row, unit) {
+    if ("cost" in mapping) return [getNumber(row, "cost", context) / getAmountKg(row, unit)];
+    // A bare "Price" may refer to the whole delivery or to one unit.
+    const price = getNumber(row, "price", context);
+    return [price / getAmountKg(row, unit), price / convertQuantityToKg(1, unit, sizes)];
   }
 
-  const costField = "cost" in mapping ? "cost" : "price";
-  const candidates = [sizes.appUnit, "bag", "ton"];
+  const candidates = [sizes.appUnit, ...["bag", "ton"].filter(isPlausibleUnit)];
   return findPlausibleCandidate(candidates, format.currency.value, (unit) =>
-    sampleRows.map((row) => getNumber(row, costField, context) / getAmountKg(row, unit)),
+    sampleRows.flatMap((row) => listPricesPerKg(row, unit)),
   );
 }
 

@@ -5,6 +5,7 @@ import { RowError } from "./rowAccess.js";
 const SPLIT_QUANTITY_PATTERN = /^\s*\d{1,3},(?:\d{3}(?:\.\d+)?|5)\D*$/;
 const SPLIT_MONEY_PATTERN = /^\D*\d+,(?:\d{3}(?:\.\d+)?|\d\d)\D*$/;
 const SPLIT_THOUSANDS_PATTERN = /^\s*\d,\d{3}\D*$/;
+const SPLIT_COST_PATTERN = /^\D*\d,\d{3}\.\d\d\s*$/;
 
 // Content that a field holds only after a shift.
 const SHIFTED_PATTERN_BY_FIELD = {
@@ -29,7 +30,11 @@ function hasSplitNumber({ cells }, { columns, mapping, recordType }) {
   // No delivery weighs under 10 kg or lb.
   if (isDelivery && isWeight && SPLIT_THOUSANDS_PATTERN.test(quantityText)) return true;
 
-  const moneyTexts = [mapping.cost, mapping.price].map((index) => joinWithNextCell(cells, index));
+  const isCostBeforeUnknownColumn = columns[mapping.cost + 1]?.field === null;
+  const costText = joinWithNextCell(cells, mapping.cost);
+  if (isCostBeforeUnknownColumn && SPLIT_COST_PATTERN.test(costText)) return true;
+
+  const moneyTexts = [costText, joinWithNextCell(cells, mapping.price)];
   const mayBeSplit =
     SPLIT_QUANTITY_PATTERN.test(quantityText) ||
     moneyTexts.some((text) => SPLIT_MONEY_PATTERN.test(text));

@@ -10,6 +10,7 @@ test.each([
   ["Quantity,Cost,Brand", "1,000,380", "splitNumber"],
   ["Bags,Cost,Supplier", "1,5,9", "splitNumber"],
   ["Tons,Cost,Note", "4,$1,196.00", "splitNumber"],
+  ["Tons,Cost,Brand", "4,$1,196.00", "splitNumber"],
 ])("an unquoted comma under %s in %s is rejected as %s", (header, row, code) => {
   expect(parseRow(header, row)).toMatchObject({ records: [], rowErrors: [{ code }] });
 });

@@ -26,6 +26,7 @@ describe("units", () => {
     ["Menge in to", "4,2", 4200],
     ["Quantity;Cost", "65;380", 975],
     ["Quantity;Cost", "4;1200", 4000],
+    ["Menge;Preis", "4,2;310", 4200],
   ])("reads %s of %s as %d kg", (header, row, expectedKg) => {
     expect(parseField("amount", buildCsv(header, row))).toEqual([expect.closeTo(expectedKg)]);
   });

@@ -14,6 +14,12 @@ const SHOWN_COUNT = 5;
 // Side-by-side tables share row numbers.
 const getRowKey = ({ rowNumber }, index) => `${rowNumber}-${index}`;
 
+// The skipped days of a daily log would otherwise hide the rows that need a correction.
+const sortRejectedFirst = (rowErrors) => [
+  ...rowErrors.filter(({ isSkipped }) => !isSkipped),
+  ...rowErrors.filter(({ isSkipped }) => isSkipped),
+];
+
 function RowErrorRow({ rowError: { rowNumber, code, value, isSkipped } }) {
   const { t } = useLocalization();
   return (
@@ -31,9 +37,10 @@ function RowErrorRow({ rowError: { rowNumber, code, value, isSkipped } }) {
 export function RowErrorsSection({ rowErrors, onShowAll }) {
   const { t, formatNumber } = useLocalization();
   if (rowErrors.length === 0) return null;
+  const shownErrors = sortRejectedFirst(rowErrors).slice(0, SHOWN_COUNT);
   return (
     <ListSection title={t("import.rows.section")}>
-      {rowErrors.slice(0, SHOWN_COUNT).map((rowError, index) => (
+      {shownErrors.map((rowError, index) => (
         <RowErrorRow key={getRowKey(rowError, index)} rowError={rowError} />
       ))}
       {rowErrors.length > SHOWN_COUNT && (
@@ -52,7 +59,7 @@ export function RowErrorsStep({ flow }) {
   const { t } = useLocalization();
   const backgroundColor = useColors().surface;
   const paddingBottom = useBottomInset() + spacing.lg;
-  const { rowErrors } = flow.parseResult;
+  const rowErrors = sortRejectedFirst(flow.parseResult.rowErrors);
 
   function renderItem({ item, index }) {
     const isFirst = index === 0;
