@@ -6,6 +6,8 @@ const CONNECTION_TIMEOUT_MS = 5000;
 // Releases the locks of an instance that disappears during a transaction. Requests that wait for
 // those locks would otherwise exhaust the other instances' pools.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+// The operating system's default first probes a connection after two hours.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createDatabase({ databaseUrl, logger }) {
   const logWarning = (message) => logger.warn(message);
@@ -16,6 +18,7 @@ export function createDatabase({ databaseUrl, logger }) {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 2 * CONNECTION_TIMEOUT_MS,

@@ -1,2 +1,3 @@
+export * from "./emailSchema.js";
 export * from "./protocol.js";
 export * from "./versions.js";

@@ -1,12 +1,9 @@
-import Joi from "joi";
-
 /** Maximum number of records in one sync request or response. */
 export const SYNC_BATCH_SIZE = 1000;
 /** Number of records that a 32 kbit/s connection uploads within the request timeout. */
 export const SMALL_BATCH_SIZE = 100;
 export const LOGIN_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 8;
-export const EMAIL_SCHEMA = Joi.string().trim().lowercase().max(254).email({ tlds: false });
 
 export function normalizeInviteCode(text) {
   return text.replace(/[\s-]/g, "").toUpperCase();

@@ -5,7 +5,7 @@ import { ErrorBanner } from "../../components/common/ErrorBanner.jsx";
 import { StackScreen } from "../../components/layout/StackScreen.jsx";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { useRecordStore } from "../../hooks/store/useRecordStore.js";
-import { useShareRawData } from "./useShareRawData.js";
+import { useShareRawData } from "../data/useShareRawData.js";
 
 /** Shown instead of setup when stored data exists but cannot be read. */
 export function RecoveryScreen({ navigation }) {

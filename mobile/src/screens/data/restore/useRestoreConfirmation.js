@@ -3,7 +3,7 @@ import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../../contexts/RuntimeContext.jsx";
 import { useReplaceDialog } from "../useReplaceDialog.js";
 import { useShareBackup } from "../useShareBackup.js";
-import { useShareFile } from "../useShareFile.js";
+import { useShareRawData } from "../useShareRawData.js";
 
 /** A record store selector. Data that cannot be read counts too, since a restore deletes it. */
 export function hasDataToReplace({ status, dataset, unreadableCount }) {
@@ -16,12 +16,7 @@ export function useRestoreConfirmation() {
   const { recordStore } = useRuntime();
   const showReplaceDialog = useReplaceDialog();
   const shareBackup = useShareBackup();
-  const shareRawData = useShareFile({
-    baseName: "hopperwise-raw-data",
-    extension: "json",
-    mimeType: "application/json",
-    createText: () => recordStore.getState().exportRawData(),
-  });
+  const shareRawData = useShareRawData();
 
   return async function confirmRestore() {
     const state = recordStore.getState();

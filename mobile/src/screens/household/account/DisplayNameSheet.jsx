@@ -5,6 +5,7 @@ import { TextField } from "../../../components/input/TextField.jsx";
 import { BottomSheet } from "../../../components/sheet/BottomSheet.jsx";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useSnackbar } from "../../../contexts/SnackbarContext.jsx";
+import { useDiscardConfirmation } from "../../../hooks/forms/useDiscardConfirmation.js";
 import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import { useUpdateDisplayNameMutation } from "../../../hooks/queries/useHouseholdMutations.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
@@ -25,6 +26,7 @@ export function DisplayNameSheet({ navigation, route: { params } }) {
     onSubmit: saveDisplayName,
   });
   const errorMessage = describeHouseholdError(form.submitError, t);
+  useDiscardConfirmation(form.isDirty && !update.isSuccess);
 
   useEffect(() => {
     if (update.isSuccess) navigation.goBack();
