@@ -21,7 +21,14 @@ function restrictImports(workspace, forbiddenWorkspaces) {
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "e2e/output/"]),
   expoConfig,
-  { rules: { "no-nested-ternary": "error", "no-shadow": "error", "prefer-const": "error" } },
+  {
+    rules: {
+      curly: ["error", "multi-line"],
+      "no-nested-ternary": "error",
+      "no-shadow": "error",
+      "prefer-const": "error",
+    },
+  },
   {
     files: ["{.ci,backend,bench,e2e}/**", "dev/backend/**", "**/*.config.{js,cjs}"],
     languageOptions: { globals: globals.node },

@@ -1,6 +1,9 @@
 import { buildReading } from "@hopperwise/core/test/builders.js";
 import { expect, onTestFinished, test } from "vitest";
-import { createTemporaryDatabase, runAdminStatement } from "../../dev/backend/localDatabase.js";
+import {
+  createTemporaryDatabase,
+  runAdminStatement,
+} from "@hopperwise/dev/backend/localDatabase.js";
 import {
   createOwner,
   formatOutcome,

@@ -2,8 +2,8 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { createTemporaryDatabase } from "../../dev/backend/localDatabase.js";
-import { startLocalSmtpServer } from "../../dev/backend/localSmtpServer.js";
+import { createTemporaryDatabase } from "@hopperwise/dev/backend/localDatabase.js";
+import { startLocalSmtpServer } from "@hopperwise/dev/backend/localSmtpServer.js";
 import { activatePro, createOwnerWithoutPro, formatOutcome, signIn } from "../test/apiClient.js";
 import { startFailingServer } from "../test/servers.js";
 

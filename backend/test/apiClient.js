@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { buildSettings } from "@hopperwise/core/test/builders.js";
 import supertest from "supertest";
-import { createFakeReceipt } from "../../dev/fakes/fakeReceipt.js";
+import { createFakeReceipt } from "@hopperwise/dev/fakes/fakeReceipt.js";
 
 export const createEmailAddress = () => `${randomUUID()}@example.com`;
 

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from "vitest";
-import { startTestBackend } from "../../dev/backend/startTestBackend.js";
+import { startTestBackend } from "@hopperwise/dev/backend/startTestBackend.js";
 
 /** Returns an object that holds a running test backend during the calling file's tests. */
 export function setUpTestBackend() {

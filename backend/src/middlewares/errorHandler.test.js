@@ -1,6 +1,6 @@
 import { inspect } from "node:util";
 import { expect, test } from "vitest";
-import { createMemoryLogger } from "../../../dev/backend/memoryLogger.js";
+import { createMemoryLogger } from "@hopperwise/dev/backend/memoryLogger.js";
 import { createAnonymousClient } from "../../test/apiClient.js";
 import { startInstance } from "../../test/servers.js";
 

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from "vitest";
-import { createTemporaryDatabase } from "../../../dev/backend/localDatabase.js";
+import { createTemporaryDatabase } from "@hopperwise/dev/backend/localDatabase.js";
 import { createAnonymousClient, formatOutcome } from "../../test/apiClient.js";
 import {
   startDatabaseProxy,

@@ -1,7 +1,7 @@
 import { inspect } from "node:util";
 import { MS_PER_DAY } from "@hopperwise/core";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { startLocalSmtpServer } from "../../../dev/backend/localSmtpServer.js";
+import { startLocalSmtpServer } from "@hopperwise/dev/backend/localSmtpServer.js";
 import {
   createAnonymousClient,
   createEmailAddress,

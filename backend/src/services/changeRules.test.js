@@ -32,8 +32,9 @@ describe.each([
   ["newest first", (versions) => versions.toReversed()],
 ])("two versions that arrive %s", (description, orderVersions) => {
   async function findWinningVersion(olderVersion, newerVersion) {
-    for (const version of orderVersions([olderVersion, newerVersion]))
+    for (const version of orderVersions([olderVersion, newerVersion])) {
       await pushChanges(owner, version);
+    }
     return findServerRecord(owner, olderVersion.id);
   }
 

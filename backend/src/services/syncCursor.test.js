@@ -41,8 +41,9 @@ test.each([1, 3])(
   "a lost cursor requires a reset after %i new pushes reuse its revision",
   async (pushCount) => {
     const { cursor } = await loseOnePush();
-    for (const reading of buildReadings(pushCount))
+    for (const reading of buildReadings(pushCount)) {
       await syncRecords(owner, { changes: [reading] });
+    }
     expect((await syncRecords(owner, { since: cursor })).resetRequired).toBe(true);
   },
 );

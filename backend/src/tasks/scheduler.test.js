@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { createMemoryLogger } from "../../../dev/backend/memoryLogger.js";
+import { createMemoryLogger } from "@hopperwise/dev/backend/memoryLogger.js";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "../utils/time.js";
 import { deleteExpiredRows } from "./deleteExpiredRows.js";
 import { refreshDueSubscriptions } from "./refreshDueSubscriptions.js";

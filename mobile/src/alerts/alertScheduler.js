@@ -60,8 +60,9 @@ export function createAlertScheduler({ recordStore, services }) {
   function startScheduling() {
     const subscriptions = [
       recordStore.subscribe(({ dataset, preferences }, previous) => {
-        if (dataset !== previous.dataset || preferences !== previous.preferences)
+        if (dataset !== previous.dataset || preferences !== previous.preferences) {
           rescheduleAlerts();
+        }
       }),
       appState.subscribe((isActive) => {
         if (isActive) rescheduleAlerts();

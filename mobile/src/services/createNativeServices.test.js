@@ -1,5 +1,5 @@
 import "./test/mockNotificationModules.js";
-import { createFakeServices } from "../../../dev/fakes/createFakeServices.js";
+import { createFakeServices } from "@hopperwise/dev/fakes/createFakeServices.js";
 import { createNativeServices } from "./createNativeServices.js";
 
 jest.mock("@react-native-async-storage/async-storage", () => ({}));

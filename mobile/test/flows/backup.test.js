@@ -167,6 +167,17 @@ describe("Restore over unreadable data", () => {
     expect(JSON.parse(services.sharing.sharedFiles[0].text)).toMatchObject(storedValues);
   });
 
+  test("shares an unreadable record after the backup", async () => {
+    const { services, unmount } = await renderApp({ dataset });
+    unmount();
+    const refillKey = services.keyValueStorage.writtenKeys.find((key) => key.includes("refill"));
+    await services.keyValueStorage.setItem(refillKey, "{damaged");
+    await requestRestore(await openRestore({ services, dataset: null }));
+    await answerDialog(services, "Back up first");
+
+    expect(services.sharing.sharedFiles[1].text).toContain("{damaged");
+  });
+
   test("opens the Dashboard after Replace", async () => {
     const services = await openRestoreAtStart(storedValues);
     await requestRestore(services);

@@ -45,8 +45,9 @@ function findQuantityField({ hasMeaning, measure, tokens }) {
   if (hasMeaning("per") && hasMeaning("secondaryDate")) return null;
   if (hasMeaning("level")) return hasMeaning("after") ? "levelAfter" : "level";
   if (hasMeaning("remaining")) return "level";
-  if (hasMeaning("quantity", "weight", "count", "consumption", "secondaryQuantity"))
+  if (hasMeaning("quantity", "weight", "count", "consumption", "secondaryQuantity")) {
     return "amount";
+  }
   if (hasMeaning("hopper") || measure?.unit === "percent") return "level";
   return measure ? "amount" : null;
 }

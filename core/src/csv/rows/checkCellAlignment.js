@@ -6,6 +6,7 @@ const SPLIT_QUANTITY_PATTERN = /^\s*\d{1,3},(?:\d{3}(?:\.\d+)?|5)\D*$/;
 const SPLIT_MONEY_PATTERN = /^\D*\d+,(?:\d{3}(?:\.\d+)?|\d\d)\D*$/;
 const SPLIT_THOUSANDS_PATTERN = /^\s*\d,\d{3}\D*$/;
 const SPLIT_COST_PATTERN = /^\D*\d,\d{3}\.\d\d\s*$/;
+const SPLIT_CENTS_PATTERN = /^\D*\d+,\d\d\s*$/;
 
 // Content that a field holds only after a shift.
 const SHIFTED_PATTERN_BY_FIELD = {
@@ -30,9 +31,10 @@ function hasSplitNumber({ cells }, { columns, mapping, recordType }) {
   // No delivery weighs under 10 kg or lb.
   if (isDelivery && isWeight && SPLIT_THOUSANDS_PATTERN.test(quantityText)) return true;
 
-  const isCostBeforeUnknownColumn = columns[mapping.cost + 1]?.field === null;
+  const columnAfterCost = columns[mapping.cost + 1];
   const costText = joinWithNextCell(cells, mapping.cost);
-  if (isCostBeforeUnknownColumn && SPLIT_COST_PATTERN.test(costText)) return true;
+  if (columnAfterCost?.field === null && SPLIT_COST_PATTERN.test(costText)) return true;
+  if (columnAfterCost?.header === "" && SPLIT_CENTS_PATTERN.test(costText)) return true;
 
   const moneyTexts = [costText, joinWithNextCell(cells, mapping.price)];
   const mayBeSplit =

@@ -6,6 +6,7 @@ const parseRow = (header, row) => parseText(`Date,${header}\n2025-10-01,${row}`)
 test.each([
   ["kg,Cost", "1,000,380", "extraCells"],
   ["Bags,Cost", "2,12,50", "extraCells"],
+  ["Bags,Cost,", "2,12,50", "splitNumber"],
   ["kg,Cost,Brand", "1,000,380", "splitNumber"],
   ["Quantity,Cost,Brand", "1,000,380", "splitNumber"],
   ["Bags,Cost,Supplier", "1,5,9", "splitNumber"],

@@ -29,8 +29,9 @@ export function ScrollContent({ bottomPadding = spacing.lg, children }) {
         const views = [scrollViewRef.current.getNativeScrollRef(), view];
         const [viewport, target] = await Promise.all(views.map(measureVerticalBounds));
         const distance = computeScrollDistance(viewport, target);
-        if (distance !== 0)
+        if (distance !== 0) {
           scrollViewRef.current?.scrollTo({ y: Math.max(scrollY.current + distance, 0) });
+        }
       },
 
       /** Keeps `view` visible when the viewport resizes, until the returned function is called. */

@@ -4,8 +4,10 @@ import { useSnackbar } from "../../contexts/SnackbarContext.jsx";
 import { useConfirm } from "../useConfirm.js";
 import { useRecordStore } from "./useRecordStore.js";
 
-export function describeSaveError(error, t) {
-  return t(error.code === "recordLimit" ? "errors.recordLimit" : "errors.saveFailed");
+const DESCRIBED_ERROR_CODES = ["recordLimit", "staleData"];
+
+export function describeSaveError({ code }, t) {
+  return t(`errors.${DESCRIBED_ERROR_CODES.includes(code) ? code : "saveFailed"}`);
 }
 
 export function useRecordActions() {
@@ -42,8 +44,9 @@ export function useRecordActions() {
       message: t(`records.${type}.deleteMessage`),
       confirmLabel: t("common.delete"),
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await saveWithUndo([{ type, id, deleted: true }], t(`records.${type}.deleted`));
+    }
     return isConfirmed;
   }
 

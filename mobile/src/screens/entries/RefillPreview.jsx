@@ -42,7 +42,9 @@ export function RefillPreview({ preview, showsBags }) {
         <Banner
           tone="warning"
           title={t("refill.overflowTitle")}
-          message={t("refill.overflowMessage", { amount: formatWeight(overflowKg) })}
+          message={t("refill.overflowMessage", {
+            amount: formatWeight(Math.max(1, overflowKg), 0),
+          })}
         />
       )}
     </>

@@ -18,8 +18,9 @@ export function OutlookStatistics({ outlook, status }) {
       : status.totalDaysLeft;
 
   function describeOrderDate() {
-    if (outlook.isOrderDue)
+    if (outlook.isOrderDue) {
       return { value: t("dates.today"), caption: t("outlook.badge.orderDue") };
+    }
     return {
       value: formatShortDate(orderByDate, today),
       caption: t("outlook.inDays", { count: countCalendarDays(today, orderByDate) }),

@@ -16,8 +16,9 @@ export function TrendStatistics({ trends }) {
   }
 
   function describeBurnedAmount() {
-    if (dailyConsumption.length === 0)
+    if (dailyConsumption.length === 0) {
       return { value: "–", caption: t("dashboard.collectingData") };
+    }
     return {
       value: formatWeightNumber(totalBurnedKg, 0),
       unit,

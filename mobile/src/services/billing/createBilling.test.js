@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { createFakeTokenStore } from "../../../../dev/fakes/fakeTokenStore.js";
+import { createFakeTokenStore } from "@hopperwise/dev/fakes/fakeTokenStore.js";
 import { createBilling } from "./createBilling.js";
 import { finishOutstandingPurchases } from "./finishOutstandingPurchases.js";
 import { buildPurchase, createNativeStore } from "./test/nativeStore.js";

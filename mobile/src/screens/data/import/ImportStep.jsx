@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { StepIndicator } from "../../../components/common/StepIndicator.jsx";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { spacing } from "../../../constants/theme/index.js";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useAnnouncement } from "../../../hooks/useAnnouncement.js";
-import { ScreenHeading } from "../../household/ScreenHeading.jsx";
 import { TaskFooter } from "../TaskFooter.jsx";
 
 const NUMBERED_STEPS = ["pick", "columns", "preview"];

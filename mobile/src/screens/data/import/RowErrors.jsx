@@ -1,13 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { ListRow } from "../../../components/list/ListRow.jsx";
 import { ListSection } from "../../../components/list/ListSection.jsx";
 import { radii, spacing } from "../../../constants/theme/index.js";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useBottomInset } from "../../../hooks/useBottomInset.js";
 import { useColors } from "../../../hooks/useColors.js";
-import { ScreenHeading } from "../../household/ScreenHeading.jsx";
 
 const SHOWN_COUNT = 5;
 

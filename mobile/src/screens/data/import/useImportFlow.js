@@ -4,9 +4,9 @@ import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useServices } from "../../../contexts/RuntimeContext.jsx";
 import { describeSaveError } from "../../../hooks/store/useRecordActions.js";
 import { useRecordStore } from "../../../hooks/store/useRecordStore.js";
+import { useBackAction } from "../../../hooks/useBackAction.js";
 import { describeFileError, FileError } from "../FileError.js";
 import { pickTextFile } from "../pickTextFile.js";
-import { useBackAction } from "../useBackAction.js";
 import { useTask } from "../useTask.js";
 import { useImportOperations } from "./useImportOperations.js";
 

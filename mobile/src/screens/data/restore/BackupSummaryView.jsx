@@ -1,12 +1,12 @@
 import { toCalendarDate } from "@hopperwise/core";
 import { AppButton } from "../../../components/button/AppButton.jsx";
 import { Banner } from "../../../components/common/Banner.jsx";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { ListRow } from "../../../components/list/ListRow.jsx";
 import { ListSection } from "../../../components/list/ListSection.jsx";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useAnnouncement } from "../../../hooks/useAnnouncement.js";
-import { ScreenHeading } from "../../household/ScreenHeading.jsx";
 import { HistorySummaryCard } from "../HistorySummaryCard.jsx";
 import { TaskFooter } from "../TaskFooter.jsx";
 

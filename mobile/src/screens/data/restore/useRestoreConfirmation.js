@@ -2,8 +2,6 @@ import { listRecords } from "@hopperwise/core";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../../contexts/RuntimeContext.jsx";
 import { useReplaceDialog } from "../useReplaceDialog.js";
-import { useShareBackup } from "../useShareBackup.js";
-import { useShareRawData } from "../useShareRawData.js";
 
 /** A record store selector. Data that cannot be read counts too, since a restore deletes it. */
 export function hasDataToReplace({ status, dataset, unreadableCount }) {
@@ -15,8 +13,6 @@ export function useRestoreConfirmation() {
   const { t } = useLocalization();
   const { recordStore } = useRuntime();
   const showReplaceDialog = useReplaceDialog();
-  const shareBackup = useShareBackup();
-  const shareRawData = useShareRawData();
 
   return async function confirmRestore() {
     const state = recordStore.getState();
@@ -27,7 +23,6 @@ export function useRestoreConfirmation() {
       message: t(canBackUp ? "restore.confirm.message" : "restore.confirm.unreadableMessage"),
       copyLabel: t(canBackUp ? "restore.confirm.backup" : "recovery.saveRawData"),
       replaceLabel: t("restore.confirm.replace"),
-      shareCopy: canBackUp ? shareBackup : shareRawData,
     });
   };
 }

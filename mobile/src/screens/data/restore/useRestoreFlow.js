@@ -5,9 +5,9 @@ import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../../contexts/RuntimeContext.jsx";
 import { useSnackbar } from "../../../contexts/SnackbarContext.jsx";
 import { useRecordStore } from "../../../hooks/store/useRecordStore.js";
+import { useBackAction } from "../../../hooks/useBackAction.js";
 import { describeFileError, FileError } from "../FileError.js";
 import { pickTextFile } from "../pickTextFile.js";
-import { useBackAction } from "../useBackAction.js";
 import { useTask } from "../useTask.js";
 import { hasDataToReplace, useRestoreConfirmation } from "./useRestoreConfirmation.js";
 

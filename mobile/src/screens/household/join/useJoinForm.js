@@ -5,7 +5,7 @@ import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useSnackbar } from "../../../contexts/SnackbarContext.jsx";
 import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import { useJoinHouseholdMutation } from "../../../hooks/queries/useHouseholdMutations.js";
-import { useBackAction } from "../../data/useBackAction.js";
+import { useBackAction } from "../../../hooks/useBackAction.js";
 import { buildCodeRule } from "../buildCodeRule.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
 import { extractInviteCode } from "../inviteCodeText.js";

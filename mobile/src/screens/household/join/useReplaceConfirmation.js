@@ -1,13 +1,11 @@
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useSettings } from "../../../hooks/store/useRecordStore.js";
 import { useReplaceDialog } from "../../data/useReplaceDialog.js";
-import { useShareBackup } from "../../data/useShareBackup.js";
 
 /** Returns a function that resolves to true if a household's data may replace the device's. */
 export function useReplaceConfirmation() {
   const { t } = useLocalization();
   const settings = useSettings();
-  const shareBackup = useShareBackup();
   const showReplaceDialog = useReplaceDialog();
 
   return async function confirmReplacement(replaceLabel) {
@@ -17,7 +15,6 @@ export function useReplaceConfirmation() {
       message: t("household.replace.message"),
       copyLabel: t("household.replace.backup"),
       replaceLabel,
-      shareCopy: shareBackup,
     });
   };
 }

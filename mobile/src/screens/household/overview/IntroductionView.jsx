@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/button/AppButton.jsx";
 import { Banner } from "../../../components/common/Banner.jsx";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { spacing } from "../../../constants/theme/index.js";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useSettings } from "../../../hooks/store/useRecordStore.js";
 import { BenefitList } from "../BenefitList.jsx";
-import { ScreenHeading } from "../ScreenHeading.jsx";
 import { AccountSection } from "./AccountSection.jsx";
 import { HouseholdIllustration } from "./HouseholdIllustration.jsx";
 

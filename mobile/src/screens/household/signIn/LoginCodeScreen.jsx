@@ -1,10 +1,10 @@
 import { LOGIN_CODE_LENGTH } from "@hopperwise/core";
 import { AppButton } from "../../../components/button/AppButton.jsx";
 import { ErrorBanner } from "../../../components/common/ErrorBanner.jsx";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { CodeInput } from "../CodeInput.jsx";
-import { ScreenHeading } from "../ScreenHeading.jsx";
 import { useLoginCodeForm } from "./useLoginCodeForm.js";
 
 export function LoginCodeScreen({ route: { params } }) {

@@ -2,12 +2,12 @@ import { EMAIL_SCHEMA } from "@hopperwise/core";
 import { AppButton } from "../../../components/button/AppButton.jsx";
 import { ErrorBanner } from "../../../components/common/ErrorBanner.jsx";
 import { TextField } from "../../../components/input/TextField.jsx";
+import { ScreenHeading } from "../../../components/layout/ScreenHeading.jsx";
 import { StackScreen } from "../../../components/layout/StackScreen.jsx";
 import { useLocalization } from "../../../contexts/LocalizationContext.jsx";
 import { useValidatedForm } from "../../../hooks/forms/useValidatedForm.js";
 import { useRequestLoginCodeMutation } from "../../../hooks/queries/useAccountMutations.js";
 import { describeHouseholdError } from "../describeHouseholdError.js";
-import { ScreenHeading } from "../ScreenHeading.jsx";
 
 /** Route parameters: an `email` to start with, and the `nextRouteName` to open after sign-in. */
 export function SignInScreen({ navigation, route: { params } }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, Caption } from "../../components/common/AppText.jsx";
+import { AppText, Caption } from "../common/AppText.jsx";
 import { spacing } from "../../constants/theme/index.js";
 
 export function ScreenHeading({ title, message, isCentered }) {
