@@ -59,6 +59,10 @@ defineScreenshot("dashboard-refill-missing", (page) =>
   openRecords(page, [buildReading(-6, 100), buildReading(-2, 60), buildReading(0, 120)]),
 );
 
+defineScreenshot("dashboard-refills-unlogged", (page) =>
+  openRecords(page, [buildReading(-16, 150), buildReading(-13, 90), buildReading(0, 70)]),
+);
+
 defineScreenshot("dashboard-not-burning", (page) =>
   openRecords(page, [buildReading(-6, 150), buildReading(-1, 150)]),
 );

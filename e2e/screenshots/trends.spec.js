@@ -27,6 +27,15 @@ defineScreenshot("trends-season", (page) =>
   openTrends(page, { ...MIDWINTER, now: "2027-08-31T18:00" }, "Season"),
 );
 
+defineScreenshot(
+  "trends-past-seasons",
+  async (page) => {
+    await openTrends(page, { ...MIDWINTER, scenario: "tenWinters" }, "Season");
+    await page.getByText("Season 2023/24").scrollIntoViewIfNeeded();
+  },
+  DENSE,
+);
+
 defineScreenshot("trends-value-on-touch", async (page) => {
   await openTrends(page, MIDWINTER);
   await page.getByRole("slider", { name: /^Daily use/ }).click();

@@ -4,10 +4,10 @@ import {
   evaluateForecast,
   selectHistory,
 } from "../forecast/seasonForecast.js";
-import { estimateLevelKg } from "./levelEstimate.js";
+import { estimateHopperState, estimateLevelKg } from "./levelEstimate.js";
 import { hasActivePause } from "./pauseLog.js";
 import { computeStorageKg, findLastStorageEventMs } from "./storage.js";
-import { buildRecentTimeline, getRecordCutoffMs, projectBurnedKg } from "./timeline.js";
+import { buildRecentTimeline, countBurningDays, getRecordCutoffMs } from "./timeline.js";
 
 /**
  * @typedef {object} FuelProjection Everything that depends on the records, so that evaluating a
@@ -50,10 +50,12 @@ export function createFuelProjection(dataset, now) {
 }
 
 function projectInventoryAtBurnRate({ timeline, lastEventMs, inventoryKg }, date) {
-  const totalKg = Math.max(0, inventoryKg - projectBurnedKg(timeline, lastEventMs, date.getTime()));
+  const { rateKgPerDay } = estimateHopperState(timeline);
+  const burnedKg = rateKgPerDay * countBurningDays(timeline, lastEventMs, date.getTime());
+  const totalKg = Math.max(0, inventoryKg - burnedKg);
   // An empty hopper and storage last 0 days, also when the burn rate is null or 0.
   if (totalKg === 0 && timeline.levelKg !== null) return { totalKg, daysLeft: 0 };
-  return { totalKg, daysLeft: computeDaysLeft(totalKg, timeline.burnLog.rateKgPerDay) };
+  return { totalKg, daysLeft: computeDaysLeft(totalKg, rateKgPerDay) };
 }
 
 /**

@@ -2,6 +2,7 @@ import { MS_PER_DAY } from "../dates/index.js";
 import { AMOUNT_TOLERANCE_KG } from "../units/index.js";
 import { computeDaysLeft, createFuelProjection, projectInventory } from "./fuelProjection.js";
 import { projectLevelKg } from "./timeline.js";
+import { estimateUnloggedKg } from "./unloggedRefills.js";
 
 /**
  * @typedef {"ok" | "soon" | "now"} AlertState
@@ -22,9 +23,11 @@ import { projectLevelKg } from "./timeline.js";
  *   either source. Unlike `totalDaysLeft`, it keeps falling once the hopper is projected empty.
  * @property {number | null} forecastDaysLeft Null without a forecast, or beyond its last day.
  * @property {Date | null} lastReadingAt A refill to the top counts as a reading.
+ * @property {boolean} hasRefillAfterReading
  * @property {boolean} isPaused
  * @property {boolean} isLevelStale The latest reading is 7 or more days old, and no pause is active.
  * @property {boolean} isRefillMissing The latest reading is higher than the refills explain.
+ * @property {number} unloggedKg The refills that seem to be missing before the latest reading.
  */
 
 export const STALE_LEVEL_DAYS = 7;
@@ -53,13 +56,14 @@ function getOrderAlert({ orderNowDays, orderSoonDays }, inventoryBySource, isBur
 /** @returns {FuelStatus} The status at `date` if nothing more is logged. */
 export function projectFuelStatus(projection, date) {
   const { settings, timeline, isPaused, storageKg } = projection;
-  const { rateKgPerDay, rateSource, lastReading, readingSpans } = timeline.burnLog;
+  const { rateKgPerDay, rateSource, lastReading, readingSpans, refills } = timeline.burnLog;
   const hopperLevelKg = projectLevelKg(timeline, date.getTime());
   const hopperDaysLeft = computeDaysLeft(hopperLevelKg, rateKgPerDay);
   const totalKg = storageKg + (hopperLevelKg ?? 0);
   const inventoryBySource = projectInventory(projection, date);
   const orderAlert = getOrderAlert(settings, inventoryBySource, rateKgPerDay > 0 && !isPaused);
   const readingAgeDays = lastReading ? (date.getTime() - lastReading.timeMs) / MS_PER_DAY : 0;
+  const lastSpan = readingSpans.at(-1);
   return {
     hopperLevelKg,
     hopperPercent: hopperLevelKg === null ? null : (hopperLevelKg / settings.hopperCapacity) * 100,
@@ -75,9 +79,11 @@ export function projectFuelStatus(projection, date) {
     inventoryAlertDaysLeft: orderAlert.daysLeft,
     forecastDaysLeft: inventoryBySource.forecast.daysLeft,
     lastReadingAt: lastReading && new Date(lastReading.timeMs),
+    hasRefillAfterReading: refills.length > 0,
     isPaused,
     isLevelStale: !isPaused && readingAgeDays >= STALE_LEVEL_DAYS,
-    isRefillMissing: readingSpans.at(-1)?.isRefillMissing ?? false,
+    isRefillMissing: lastSpan?.isRefillMissing ?? false,
+    unloggedKg: lastSpan ? estimateUnloggedKg(lastSpan) : 0,
   };
 }
 

@@ -36,7 +36,9 @@ describe("computeFuelStatus", () => {
       lastReadingAt: getDayInstant(0),
       isPaused: false,
       isLevelStale: false,
+      hasRefillAfterReading: false,
       isRefillMissing: false,
+      unloggedKg: 0,
     });
   });
 
@@ -123,6 +125,14 @@ describe("inventoryAlert from the burn rate", () => {
     const records = [...READINGS, buildBoilerPause(5, null)];
     expect(computeStatus(records, 50, { startingInventoryKg: 100 }).inventoryAlert).toBe("soon");
   });
+});
+
+test("inventoryAlert follows the refills before there is a burn rate or a forecast", () => {
+  const refills = buildRefillSeries({ startDay: 1, count: 7, amountKg: 15 });
+
+  const status = computeStatus([buildReading(0, 15), ...refills], 7, { startingInventoryKg: 300 });
+
+  expect(status).toMatchObject({ inventoryAlert: "soon", inventoryAlertDaysLeft: 14 });
 });
 
 describe("inventoryAlert from the forecast", () => {

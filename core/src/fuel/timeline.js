@@ -31,16 +31,17 @@ const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 // A reading that only confirms the displayed level, which is rounded, is not a lower one.
 const LEVEL_ROUNDING_KG = 0.5;
 
-/** Returns the fuel burned between two instants at the timeline's latest burn rate. */
-export function projectBurnedKg({ pauseLog, burnLog }, startMs, endMs) {
+/** Returns the days between two instants without the paused time, and never below 0. */
+export function countBurningDays({ pauseLog }, startMs, endMs) {
   const operatingMs = toOperatingMs(pauseLog, endMs) - toOperatingMs(pauseLog, startMs);
-  return (burnLog.rateKgPerDay ?? 0) * (Math.max(0, operatingMs) / MS_PER_DAY);
+  return Math.max(0, operatingMs) / MS_PER_DAY;
 }
 
 /** Returns the level at `timeMs` if nothing more is logged, or null without a reading. */
 export function projectLevelKg(timeline, timeMs) {
   if (timeline.levelKg === null) return null;
-  const burnedKg = projectBurnedKg(timeline, timeline.lastFuelEvent.timeMs, timeMs);
+  const dayCount = countBurningDays(timeline, timeline.lastFuelEvent.timeMs, timeMs);
+  const burnedKg = (timeline.burnLog.rateKgPerDay ?? 0) * dayCount;
   return Math.min(timeline.capacityKg, Math.max(0, timeline.levelKg - burnedKg));
 }
 

@@ -2,14 +2,13 @@ import { addCalendarDays, getSeason, parseCalendarDate, toCalendarDate } from ".
 import { sumConsumptionKg } from "../fuel/consumptionSegments.js";
 import { listConsumptionDays, toDailyConsumption } from "../fuel/dailyConsumption.js";
 import { buildRecentTimeline, getRecordCutoffMs } from "../fuel/timeline.js";
-import { excludeDeleted } from "../records/index.js";
-import { sumCostsByCurrency } from "../units/index.js";
 import {
   compareWithLastYear,
   COMPARISON_OFFSET_DAYS,
   listRollingRates,
 } from "./consumptionStatistics.js";
 import { listPriceSeries } from "./prices.js";
+import { computeSeasonSpend, listPastSeasons } from "./seasonTotals.js";
 
 export const TREND_RANGES = ["30d", "90d", "season"];
 
@@ -23,13 +22,6 @@ function listDaysSinceLastYear(dataset, startDate, now) {
   return toDailyConsumption(listConsumptionDays(timeline, firstMs, now.getTime()));
 }
 
-function computeSeasonSpend(deliveries, season) {
-  const seasonDeliveries = excludeDeleted(deliveries).filter(
-    ({ date }) => date >= season.startDate && date <= season.endDate,
-  );
-  return { totals: sumCostsByCurrency(seasonDeliveries), deliveryCount: seasonDeliveries.length };
-}
-
 /**
  * Returns the figures of the Trends screen for `range`, one of TREND_RANGES:
  * - startDate, endDate: the inclusive bounds of the range, which ends today
@@ -39,6 +31,7 @@ function computeSeasonSpend(deliveries, season) {
  * - lastYearChangePercent: negative when less was burned than last year; null when unknown
  * - seasonSpend: `{ totals: [{ currency, costMinor }], deliveryCount }`, for every range
  * - priceSeries: see listPriceSeries, for every range
+ * - pastSeasons: see listPastSeasons; empty unless `range` is "season"
  */
 export function computeTrends(dataset, now, range) {
   const today = toCalendarDate(now);
@@ -59,5 +52,6 @@ export function computeTrends(dataset, now, range) {
     lastYearChangePercent: compareWithLastYear(completeDays, startDate, today),
     seasonSpend: computeSeasonSpend(dataset.deliveries, season),
     priceSeries: listPriceSeries(dataset),
+    pastSeasons: range === "season" ? listPastSeasons(dataset, now) : [],
   };
 }

@@ -15,6 +15,7 @@ export function createAlertFormatter(localization, settings) {
   function formatFuelAlertBody({ kind, source, daysLeft, hopperPercent, totalKg }) {
     if (kind === "levelCheck") return t("notifications.levelCheck");
     if (kind === "hopperNow") {
+      if (hopperPercent < 1) return t("notifications.hopperEmpty");
       return t("notifications.hopperNow", { percent: formatPercent(hopperPercent) });
     }
     const duration =

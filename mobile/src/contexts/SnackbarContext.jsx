@@ -1,22 +1,26 @@
-import { createContext, useCallback, useContext, useState } from "react";
+import { createContext, useContext, useMemo, useState } from "react";
 import { AppSnackbar } from "../components/common/AppSnackbar.jsx";
 import { WindowOverlay } from "../components/common/WindowOverlay.jsx";
 
-const ShowSnackbarContext = createContext(null);
+const SnackbarActionsContext = createContext(null);
 const SnackbarHeightContext = createContext(0);
 
 export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false });
   const [height, setHeight] = useState(0);
 
-  // A new key remounts the snackbar, which restarts its timeout.
-  const showSnackbar = useCallback((message, action) => {
-    setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, action }));
-  }, []);
-  const hideSnackbar = () => setSnackbar((current) => ({ ...current, isVisible: false }));
+  const actions = useMemo(
+    () => ({
+      // A new key remounts the snackbar, which restarts its timeout.
+      showSnackbar: (message, action) =>
+        setSnackbar(({ key }) => ({ key: key + 1, isVisible: true, message, action })),
+      hideSnackbar: () => setSnackbar((current) => ({ ...current, isVisible: false })),
+    }),
+    [],
+  );
 
   return (
-    <ShowSnackbarContext value={showSnackbar}>
+    <SnackbarActionsContext value={actions}>
       <SnackbarHeightContext value={snackbar.isVisible ? height : 0}>
         {children}
       </SnackbarHeightContext>
@@ -26,16 +30,18 @@ export function SnackbarProvider({ children }) {
           isVisible={snackbar.isVisible}
           message={snackbar.message}
           action={snackbar.action}
-          onDismiss={hideSnackbar}
+          onDismiss={actions.hideSnackbar}
           onHeightChange={setHeight}
         />
       </WindowOverlay>
-    </ShowSnackbarContext>
+    </SnackbarActionsContext>
   );
 }
 
 /** Returns `showSnackbar(message, action)`, where `action` is an optional `{ label, onPress }`. */
-export const useSnackbar = () => useContext(ShowSnackbarContext);
+export const useSnackbar = () => useContext(SnackbarActionsContext).showSnackbar;
+
+export const useHideSnackbar = () => useContext(SnackbarActionsContext).hideSnackbar;
 
 /** Height of the visible snackbar, or 0. */
 export const useSnackbarHeight = () => useContext(SnackbarHeightContext);

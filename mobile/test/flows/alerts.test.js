@@ -160,6 +160,19 @@ describe("resolving an alert", () => {
     expect(screen.getByLabelText("Amount")).toHaveDisplayValue("3");
   });
 
+  test("the notification for an empty hopper gives no percentage", async () => {
+    const { services } = await renderApp({ dataset: buildBurningDataset(0) });
+
+    expect(findScheduledNotification(services, "hopperNow").body).toBe("Your hopper may be empty.");
+  });
+
+  test("Order now is shown above Refill soon", async () => {
+    await renderApp({ dataset: buildBurningDataset(20, { startingInventoryKg: 30 }) });
+
+    const [firstTitle] = screen.getAllByText(/^(Order now|Refill soon)$/);
+    expect(firstTitle).toHaveTextContent("Order now");
+  });
+
   test("the order banner says when it assumes unlogged refills", async () => {
     const { services } = await renderApp({
       dataset: buildBurningDataset(100, { startingInventoryKg: 300 }),

@@ -66,6 +66,40 @@ describe("figures", () => {
   });
 });
 
+describe("after 13 days without a logged refill", () => {
+  // 20 kg per day, and then 20 kg in 13 days.
+  const readings = [buildReading(-16, 150), buildReading(-13, 90), buildReading(0, 70)];
+
+  async function saveSuggestedRefill() {
+    await renderApp({ dataset: buildDataset(readings) });
+    await pressButton(/about 16 bags more/);
+    await pressButton("Save refill");
+  }
+
+  test("the suggested refill restores the burn rate", async () => {
+    await saveSuggestedRefill();
+
+    expect(getFigure("Burn rate")).toHaveTextContent(/rate20 kg/);
+  });
+
+  test("the suggested refill does not become the default amount", async () => {
+    await saveSuggestedRefill();
+    await pressButton("Refill hopper");
+
+    expect(screen.getByLabelText("Amount")).toHaveDisplayValue("1");
+  });
+});
+
+test("opening a sheet hides the snackbar", async () => {
+  await renderApp({ dataset: buildDataset(SIX_KG_PER_DAY) });
+  await pressButton("Refill hopper");
+  await pressButton("Save refill");
+  await pressButton("Record level");
+  await runAndSettle(undefined, 500);
+
+  expect(screen.queryByText("Refill saved")).not.toBeOnTheScreen();
+});
+
 describe("boiler pause", () => {
   const buildPausedDataset = () =>
     buildDataset([buildReading(-9, 130), buildReading(-4, 80), buildBoilerPause(-4, null)]);

@@ -41,6 +41,14 @@ async function recordLevel(levelText) {
   await pressButton("Save level");
 }
 
+test("the Season range lists what each past season burned", async () => {
+  await openTrends(STEADY_HISTORY);
+  await selectSegment("Season");
+
+  expect(screen.getByText("Season 2025/26")).toBeOnTheScreen();
+  expect(screen.getByText(/^73\d kg burned$/)).toBeOnTheScreen();
+});
+
 describe("amount burned", () => {
   test.each([
     ["30 days", "kg", "295 kg"],

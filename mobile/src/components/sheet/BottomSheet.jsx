@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radii, spacing } from "../../constants/theme/index.js";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
+import { useHideSnackbar } from "../../contexts/SnackbarContext.jsx";
 import { useColors } from "../../hooks/useColors.js";
 import { IconButton } from "../button/IconButton.jsx";
 import { AppText } from "../common/AppText.jsx";
@@ -20,6 +22,10 @@ export function BottomSheet({ title, footer, children }) {
   const closeSheet = () => navigation.goBack();
   const { dragGesture, dragStyle } = useSheetDrag(closeSheet);
   const sheetStyle = { backgroundColor: colors.surface, marginTop: insets.top + spacing.md };
+
+  // The previous action's snackbar would cover the sheet's last field.
+  const hideSnackbar = useHideSnackbar();
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   // A native modal lies outside the app's gesture root on Android, so the sheet has its own.
   return (

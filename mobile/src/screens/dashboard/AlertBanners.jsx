@@ -14,7 +14,7 @@ import { hasPhoneNumber, useCallSupplier } from "../../hooks/useCallSupplier.js"
 import { joinDetails } from "../../localization/joinDetails.js";
 import { formatDaysLeft } from "./formatDaysLeft.js";
 
-export function HopperAlertBanner({ status }) {
+function HopperAlertBanner({ status }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   if (status.hopperAlert === "ok") return null;
@@ -37,15 +37,16 @@ function formatOrderReason(
   { inventoryAlertSource, inventoryAlertDaysLeft: count, totalDaysLeft },
   t,
 ) {
-  if (count < 1) return t("banners.pelletsAlmostGone");
-  if (inventoryAlertSource === "forecast") return t("banners.order.forecast", { count });
   // The alert keeps counting down after the hopper is projected empty, and the total does not.
-  return t(count < totalDaysLeft ? "banners.order.unloggedRefills" : "banners.order.burnRate", {
-    count,
-  });
+  const assumesRefills = count < totalDaysLeft;
+  if (count < 1) {
+    return t(assumesRefills ? "banners.pelletsMayBeGone" : "banners.pelletsAlmostGone");
+  }
+  if (inventoryAlertSource === "forecast") return t("banners.order.forecast", { count });
+  return t(assumesRefills ? "banners.order.unloggedRefills" : "banners.order.burnRate", { count });
 }
 
-export function OrderAlertBanner({ status }) {
+function OrderAlertBanner({ status }) {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const dataset = useDataset();
@@ -66,6 +67,14 @@ export function OrderAlertBanner({ status }) {
       {...action}
     />
   );
+}
+
+/** The hopper alert and the order alert, the more urgent one first. */
+export function FuelAlertBanners({ status }) {
+  const hopperBanner = <HopperAlertBanner key="hopper" status={status} />;
+  const orderBanner = <OrderAlertBanner key="order" status={status} />;
+  const isOrderMoreUrgent = status.inventoryAlert === "now" && status.hopperAlert !== "now";
+  return isOrderMoreUrgent ? [orderBanner, hopperBanner] : [hopperBanner, orderBanner];
 }
 
 /** Shows the reminder with the earliest due date, if it is overdue or due within a week. */

@@ -7,8 +7,8 @@ import { TabScreen } from "../../components/layout/TabScreen.jsx";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { useFuelStatus } from "../../hooks/store/useFuelStatus.js";
 import { OutlookCard } from "../outlook/OutlookCard.jsx";
+import { FuelAlertBanners, ServiceBanner } from "./AlertBanners.jsx";
 import { BoilerControls } from "./BoilerControls.jsx";
-import { HopperAlertBanner, OrderAlertBanner, ServiceBanner } from "./AlertBanners.jsx";
 import { FuelStatistics } from "./FuelStatistics.jsx";
 import { HopperCard } from "./HopperCard.jsx";
 import { EstimateBanner, NotificationBanner, UnreadableRecordsBanner } from "./NoticeBanners.jsx";
@@ -20,8 +20,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <TabScreen title={t("tabs.Dashboard")} accessory={<SyncChip />}>
       <ScrollContent>
-        <HopperAlertBanner status={status} />
-        <OrderAlertBanner status={status} />
+        <FuelAlertBanners status={status} />
         <ServiceBanner />
         <SyncBanner />
         <UnreadableRecordsBanner />

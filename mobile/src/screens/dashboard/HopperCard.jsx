@@ -14,13 +14,11 @@ import { formatDaysLeft } from "./formatDaysLeft.js";
 
 const JUST_NOW_MS = 15 * 60_000;
 
-function formatLastCheck(
-  { lastReadingAt, burnRateKgPerDay },
-  now,
-  { t, formatDate, formatShortDate },
-) {
+function formatLastCheck(status, now, { t, formatDate, formatShortDate }) {
+  const { lastReadingAt, burnRateKgPerDay, hasRefillAfterReading } = status;
   if (!lastReadingAt) return t("dashboard.neverChecked");
   if (now - lastReadingAt < JUST_NOW_MS) return t("dashboard.checkedJustNow");
+  if (burnRateKgPerDay === null && hasRefillAfterReading) return t("dashboard.useNotCounted");
 
   const today = toCalendarDate(now);
   const readingDate = toCalendarDate(lastReadingAt);

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { subMinutes } from "date-fns/subMinutes";
 import { Banner } from "../../components/common/Banner.jsx";
+import { useFuelFormat } from "../../contexts/FuelFormatContext.jsx";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { useRuntime } from "../../contexts/RuntimeContext.jsx";
 import { useAlertStore } from "../../hooks/store/useAlertStore.js";
@@ -8,12 +9,12 @@ import { useRecordStore } from "../../hooks/store/useRecordStore.js";
 import { useBoilerPause } from "./useBoilerPause.js";
 
 /** A banner whose title, message and action label are under `notices.<name>`. */
-function Notice({ name, ...bannerProps }) {
+function Notice({ name, messageValues, ...bannerProps }) {
   const { t } = useLocalization();
   return (
     <Banner
       title={t(`notices.${name}.title`)}
-      message={t(`notices.${name}.message`)}
+      message={t(`notices.${name}.message`, messageValues)}
       actionLabel={t(`notices.${name}.action`)}
       {...bannerProps}
     />
@@ -71,6 +72,33 @@ export function UnreadableRecordsBanner() {
   );
 }
 
+function MissingRefillBanner({ status: { lastReadingAt, unloggedKg } }) {
+  const navigation = useNavigation();
+  const { bagSize, formatBags } = useFuelFormat();
+  // The missing refill must precede the reading that it explains.
+  const at = subMinutes(lastReadingAt, 1).toISOString();
+  if (unloggedKg === 0) {
+    return (
+      <Notice
+        name="refillMissing"
+        icon="help-circle"
+        onPress={() => navigation.navigate("Refill", { at })}
+      />
+    );
+  }
+
+  const amountKg = Math.ceil(unloggedKg / bagSize) * bagSize;
+  return (
+    <Notice
+      name="refillsUnlogged"
+      messageValues={{ bags: formatBags(amountKg) }}
+      tone="warning"
+      icon="help-circle"
+      onPress={() => navigation.navigate("Refill", { at, amountKg })}
+    />
+  );
+}
+
 function getLevelNoticeName(status) {
   if (status.burnRateKgPerDay === null) return "collectingData";
   if (status.burnRateSource === "refills") return "rateFromRefills";
@@ -82,16 +110,8 @@ export function EstimateBanner({ status }) {
   const navigation = useNavigation();
   const { endPause } = useBoilerPause();
   if (status.isPaused) return <Notice name="boilerOff" icon="power" onPress={endPause} />;
-  if (status.isRefillMissing) {
-    // The missing refill must precede the reading that it explains.
-    const at = subMinutes(status.lastReadingAt, 1).toISOString();
-    return (
-      <Notice
-        name="refillMissing"
-        icon="help-circle"
-        onPress={() => navigation.navigate("Refill", { at })}
-      />
-    );
+  if (status.isRefillMissing || status.unloggedKg > 0) {
+    return <MissingRefillBanner status={status} />;
   }
   const name = getLevelNoticeName(status);
   return name && <Notice name={name} onPress={() => navigation.navigate("Reading")} />;

@@ -13,15 +13,22 @@ import { useNow } from "../../hooks/store/useNow.js";
 import { useDataset } from "../../hooks/store/useRecordStore.js";
 import { useHopperEntryForm } from "./useHopperEntryForm.js";
 
+/** The route parameters `at` and `amountKg` suggest an entry for refills that were not logged. */
 export function useRefillForm(refill) {
   const { t } = useLocalization();
   const { formatWeight } = useFuelFormat();
   const { createBagsOrWeight } = useQuantities();
   const { positiveQuantity } = useFieldRules();
-  const suggestedAt = useRoute().params?.at;
+  const { at: suggestedAt, amountKg: suggestedKg } = useRoute().params ?? {};
   const dataset = useDataset();
   const now = useNow();
   const { bagSize, hopperCapacity } = dataset.settings;
+
+  // An entry above the capacity sums several refills, so it is not the usual amount.
+  const singleRefills = dataset.refills.filter(
+    ({ amount }) => amount <= hopperCapacity + AMOUNT_TOLERANCE_KG,
+  );
+  const usualKg = findNewest(singleRefills, "at")?.amount ?? bagSize;
 
   function findStorageError({ amountKg }, { at }) {
     const limitKg = computeRefillLimitKg(dataset, { id: refill?.id, at: at ?? now });
@@ -35,9 +42,7 @@ export function useRefillForm(refill) {
     type: "refill",
     record: refill,
     defaultValues: {
-      quantity: createBagsOrWeight(
-        (refill ?? findNewest(dataset.refills, "at"))?.amount ?? bagSize,
-      ),
+      quantity: createBagsOrWeight(refill?.amount ?? suggestedKg ?? usualKg),
       isFilledToTop: Boolean(refill?.levelAfterKg),
       ...(suggestedAt && { at: new Date(suggestedAt) }),
     },
@@ -51,9 +56,15 @@ export function useRefillForm(refill) {
 
   const { quantity, isFilledToTop, at } = form.values;
   const amountKg = Math.max(quantity.amountKg ?? 0, 0);
+  const preview = previewRefill(dataset, {
+    id: refill?.id,
+    at: at ?? now,
+    amountKg,
+    isFilledToTop,
+  });
   return {
     form,
     storageError: findStorageError(quantity, form.values),
-    preview: previewRefill(dataset, { id: refill?.id, at: at ?? now, amountKg, isFilledToTop }),
+    preview: suggestedKg ? { ...preview, overflowKg: 0 } : preview,
   };
 }

@@ -4,21 +4,14 @@ import { SectionHeader } from "../../components/list/SectionHeader.jsx";
 import { spacing } from "../../constants/theme/index.js";
 import { useFuelFormat } from "../../contexts/FuelFormatContext.jsx";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
+import { formatSeason } from "../../localization/formatSeason.js";
 import { joinDetails } from "../../localization/joinDetails.js";
-
-/** "2026/27", or "2026" for a season that starts in January. */
-function formatSeasonYears({ startDate, endDate }) {
-  const startYear = startDate.slice(0, 4);
-  return endDate.startsWith(startYear) ? startYear : `${startYear}/${endDate.slice(2, 4)}`;
-}
 
 export function HistoryHeader({ tabType, group }) {
   const { t, formatDate, formatMoney } = useLocalization();
   const { formatWeight, formatWeightAndBags } = useFuelFormat();
   const title =
-    tabType === "delivery"
-      ? t("history.season", { years: formatSeasonYears(group) })
-      : formatDate(group.startDate, "monthYear");
+    tabType === "delivery" ? formatSeason(group, t) : formatDate(group.startDate, "monthYear");
 
   function formatSummary() {
     if (tabType === "reading") return null;

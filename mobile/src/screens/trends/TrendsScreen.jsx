@@ -11,13 +11,14 @@ import { spacing } from "../../constants/theme/index.js";
 import { useLocalization } from "../../contexts/LocalizationContext.jsx";
 import { BurnRateChart } from "./BurnRateChart.jsx";
 import { DailyUseChart } from "./DailyUseChart.jsx";
+import { PastSeasons } from "./PastSeasons.jsx";
 import { PriceChart } from "./PriceChart.jsx";
 import { TrendStatistics } from "./TrendStatistics.jsx";
 import { useTrends } from "./useTrends.js";
 
 function TrendCards({ trends, navigation }) {
   const { t } = useLocalization();
-  const { startDate, endDate, dailyConsumption, burnRates, priceSeries } = trends;
+  const { startDate, endDate, dailyConsumption, burnRates, priceSeries, pastSeasons } = trends;
   const period = { startDate, endDate };
 
   return (
@@ -35,6 +36,7 @@ function TrendCards({ trends, navigation }) {
           onPress={() => navigation.navigate("Reading")}
         />
       )}
+      {pastSeasons.length > 0 && <PastSeasons seasons={pastSeasons} />}
       {priceSeries.map((series) => (
         <PriceChart
           key={series.currency}
