@@ -69,7 +69,8 @@ export async function up(database) {
       household_id uuid NOT NULL,
       id text COLLATE "C" NOT NULL,
       revision integer NOT NULL,
-      data jsonb NOT NULL,
+      -- No query reads inside a record, and json is faster to write than jsonb.
+      data json NOT NULL,
       PRIMARY KEY (household_id, id),
       UNIQUE (household_id, revision)
     );

@@ -1,7 +1,8 @@
 const INSERT_RECORDS_SQL = `
   INSERT INTO records (household_id, id, revision, data)
-  SELECT :householdId, data ->> 'id', :baseRevision + position, data
-  FROM jsonb_array_elements(:records) WITH ORDINALITY AS batch (data, position)`;
+  SELECT :householdId, id, :baseRevision + position, data
+  FROM ROWS FROM (unnest(CAST(:recordIds AS text[])), json_array_elements(:records))
+    WITH ORDINALITY AS batch (id, data, position)`;
 
 function queryStoredVersions(database, householdId, records) {
   const recordIds = records.map((record) => record.id);
@@ -14,16 +15,17 @@ export function listStoredVersions(database, householdId, records) {
   return queryStoredVersions(database, householdId, records).pluck("data");
 }
 
-export function deleteStoredVersions(transaction, householdId, records) {
-  return queryStoredVersions(transaction, householdId, records).delete();
+export async function deleteStoredVersions(transaction, householdId, records) {
+  if (records.length > 0) await queryStoredVersions(transaction, householdId, records).delete();
 }
 
 /** Returns `{ revision, data }` rows with afterRevision < revision <= maxRevision, oldest first. */
-export function listRecordsByRevision(
+export async function listRecordsByRevision(
   database,
   householdId,
   { afterRevision, maxRevision, limit },
 ) {
+  if (afterRevision >= maxRevision) return [];
   return database("records")
     .where({ household_id: householdId })
     .whereBetween("revision", [afterRevision + 1, maxRevision])
@@ -37,6 +39,7 @@ export function insertRecords(transaction, household, records) {
   return transaction.raw(INSERT_RECORDS_SQL, {
     householdId: household.id,
     baseRevision: household.revision,
+    recordIds: records.map((record) => record.id),
     records: JSON.stringify(records),
   });
 }

@@ -11,15 +11,20 @@ import {
   MIN_RECORD_YEAR,
 } from "./limits.js";
 
-// PostgreSQL's jsonb rejects NUL and unpaired surrogates. With the u flag, the surrogate range
+// PostgreSQL's text cannot hold NUL or unpaired surrogates. With the u flag, the surrogate range
 // matches only unpaired code units.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:[0-5]\d\.\d{3}Z$/;
+
 /** True if `text` is the `toISOString()` form of an instant within the supported years. */
 function isCanonicalInstant(text) {
+  if (!INSTANT_PATTERN.test(text)) return false;
   const date = new Date(text);
   const year = date.getUTCFullYear();
-  return year >= MIN_RECORD_YEAR && year <= MAX_RECORD_YEAR && date.toISOString() === text;
+  // Date accepts 30 February and 24:00, and moves them to a later day.
+  const isExistingDay = date.getUTCDate() === Number(text.slice(8, 10));
+  return isExistingDay && year >= MIN_RECORD_YEAR && year <= MAX_RECORD_YEAR;
 }
 
 // Instants and calendar dates have one spelling, so string order equals chronological order.

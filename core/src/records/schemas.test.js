@@ -41,6 +41,8 @@ describe("findRecordError", () => {
     ["name", "text with NUL", buildSupplier("a\0b")],
     ["name", "text with an unpaired surrogate", buildSupplier("a\uD83C")],
     ["dueDate", "a nonexistent date", buildServiceReminder("2027-02-30")],
+    ["at", "hour 24", buildReading(0, 90, { at: "2027-01-04T24:00:00.000Z" })],
+    ["at", "month 13", buildReading(0, 90, { at: "2027-13-04T12:00:00.000Z" })],
     ["at", "not in UTC", buildReading(0, 90, { at: "2027-01-04T12:00:00.000+01:00" })],
     ["at", "unparsable", buildReading(0, 90, { at: "yesterday" })],
     ["changeId", "missing", buildReading(0, 90, { changeId: undefined })],
