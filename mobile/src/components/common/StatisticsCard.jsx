@@ -6,12 +6,20 @@ import { AppText, Caption } from "./AppText.jsx";
 import { Card } from "./Card.jsx";
 import { Touchable } from "./Touchable.jsx";
 
-function Statistic({ label, value, unit, caption, onPress }) {
+// About the width of a four-digit figure with its unit.
+const MAX_SHORT_TEXT_LENGTH = 12;
+
+/** A column shrinks only if wrapping its text makes it narrower, so that a figure never breaks. */
+function hasLongText({ label, caption }) {
+  return [label, caption].some((text) => text?.length > MAX_SHORT_TEXT_LENGTH);
+}
+
+function Statistic({ label, value, unit, caption, onPress, isNarrow }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible onPress={onPress} style={styles.statistic}>
       <Caption>{label}</Caption>
-      <AppText variant="statistic">
+      <AppText variant="statistic" style={isNarrow && styles.narrowFigure}>
         {value}
         {unit && <Caption style={styles.unit}>{`\u00A0${unit}`}</Caption>}
       </AppText>
@@ -33,8 +41,15 @@ export function StatisticsCard({ statistics, footnote }) {
     <Card>
       <View style={[{ gap }, !isStacked && styles.row]}>
         {statistics.map((statistic, index) => (
-          <View key={statistic.label} style={[styles.column, index > 0 && dividerStyle]}>
-            <Statistic {...statistic} />
+          <View
+            key={statistic.label}
+            style={[
+              styles.column,
+              hasLongText(statistic) && styles.shrinkingColumn,
+              index > 0 && dividerStyle,
+            ]}
+          >
+            <Statistic {...statistic} isNarrow={isNarrow && !isStacked} />
           </View>
         ))}
       </View>
@@ -49,7 +64,9 @@ export function StatisticsCard({ statistics, footnote }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1 },
+  shrinkingColumn: { flexShrink: 1 },
+  narrowFigure: { fontSize: 18 },
   statistic: { flexGrow: 1 },
   footnote: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   unit: { letterSpacing: 0 },

@@ -36,7 +36,6 @@ function TrendCards({ trends, navigation }) {
           onPress={() => navigation.navigate("Reading")}
         />
       )}
-      {pastSeasons.length > 0 && <PastSeasons seasons={pastSeasons} />}
       {priceSeries.map((series) => (
         <PriceChart
           key={series.currency}
@@ -54,6 +53,7 @@ function TrendCards({ trends, navigation }) {
           onPress={() => navigation.navigate("Delivery")}
         />
       )}
+      {pastSeasons.length > 0 && <PastSeasons seasons={pastSeasons} />}
     </>
   );
 }
