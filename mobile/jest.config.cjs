@@ -32,4 +32,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 120_000,
+  // A worker's heap grows with each file that renders the app.
+  workerIdleMemoryLimit: "1GB",
+};
