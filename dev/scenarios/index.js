@@ -10,7 +10,7 @@ import {
 
 const TWO_SEASONS_DAYS = 500;
 
-export const SETTINGS_DRAFT = {
+const SETTINGS_DRAFT = {
   type: "settings",
   ...DEFAULT_SETTINGS,
   unit: "kg",

@@ -1,4 +1,4 @@
-export const LB_PER_KG = 2.20462;
+const LB_PER_KG = 2.20462;
 
 /** Amounts that differ by less than this are equal. It absorbs lb-to-kg rounding. */
 export const AMOUNT_TOLERANCE_KG = 0.001;

@@ -21,7 +21,7 @@ function Statistic({ label, value, unit, caption, onPress, isNarrow }) {
       <Caption>{label}</Caption>
       <AppText variant="statistic" style={isNarrow && styles.narrowFigure}>
         {value}
-        {unit && <Caption style={styles.unit}>{`\u00A0${unit}`}</Caption>}
+        {unit && <Caption style={styles.unit}>{` ${unit}`}</Caption>}
       </AppText>
       {caption && <Caption>{caption}</Caption>}
     </Container>
